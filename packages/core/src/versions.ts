@@ -1,0 +1,61 @@
+import type * as z from 'zod';
+import { ME } from './ids';
+import {
+  isRecordType,
+  recordMetaSchema,
+  recordSchemas,
+  type RecordMeta
+} from './records';
+
+/** The scope of all that is private to one account. Any other scope is a subject's id. */
+export const ACCOUNT_SCOPE = 'account';
+
+export type AnyRecord = RecordMeta & Record<string, unknown>;
+
+/**
+ * One state of one record, as it is stored, backed up and synced. The type and
+ * some fields may be unknown here, having come from a newer version of the app.
+ */
+export interface Version {
+  type: string;
+  scope: string;
+  record: AnyRecord;
+}
+
+/** The scope of a record that is not deleted: its baby or person, or else the account. */
+export function scopeOf(type: string, record: AnyRecord): string {
+  const subjectId = type === 'Subject' ? record.id : record.subjectId;
+  return typeof subjectId === 'string' && subjectId !== ME
+    ? subjectId
+    : ACCOUNT_SCOPE;
+}
+
+const unknownTypeSchema = recordMetaSchema.loose();
+const looseSchemas = Object.fromEntries(
+  Object.entries(recordSchemas).map(([type, schema]) => [type, schema.loose()])
+);
+
+/** Validates a record. Unknown fields and types are kept; a deleted record is blanked. */
+export function parseRecord(
+  type: string,
+  value: unknown
+): z.ZodSafeParseResult<AnyRecord> {
+  if (isDeletion(value)) return recordMetaSchema.safeParse(value);
+  const schema = isRecordType(type) ? looseSchemas[type] : undefined;
+  return (schema ?? unknownTypeSchema).safeParse(value);
+}
+
+const isDeletion = (value: unknown) =>
+  (value as Partial<RecordMeta> | null | undefined)?.deleted === true;
+
+/** The merge rule: the later `updatedAt` wins. */
+export const isLater = (
+  candidate: Pick<RecordMeta, 'updatedAt'>,
+  current: Pick<RecordMeta, 'updatedAt'>
+) => candidate.updatedAt > current.updatedAt;
+
+/** The stamp for an edit made at `now`: always later than the version that it changes. */
+export const stampAfter = (now: number, previous?: string | null) =>
+  new Date(
+    previous ? Math.max(now, Date.parse(previous) + 1) : now
+  ).toISOString();
