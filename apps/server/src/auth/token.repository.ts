@@ -1,0 +1,40 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { tokens } from './auth.schema';
+
+const idleLimit = sql`now() - interval '365 days'`;
+
+const hashOf = (token: string) =>
+  createHash('sha256').update(token).digest('base64url');
+
+export async function issueToken(db: Database, userId: string) {
+  const token = randomBytes(32).toString('base64url');
+  await db.insert(tokens).values({ hash: hashOf(token), userId });
+  return token;
+}
+
+/** The user of a live token. Using a token renews it, with at most one write a day. */
+export async function userIdOfToken(db: Database, token: string) {
+  const isThisToken = eq(tokens.hash, hashOf(token));
+  const [found] = await db
+    .select({
+      userId: tokens.userId,
+      isDue: sql<boolean>`${tokens.usedAt} < now() - interval '1 day'`
+    })
+    .from(tokens)
+    .where(and(isThisToken, gt(tokens.usedAt, idleLimit)));
+  if (found?.isDue) {
+    await db
+      .update(tokens)
+      .set({ usedAt: sql`now()` })
+      .where(isThisToken);
+  }
+  return found?.userId;
+}
+
+export const endToken = (db: Database, token: string) =>
+  db.delete(tokens).where(eq(tokens.hash, hashOf(token)));
+
+export const forgetIdleTokens = (db: Database) =>
+  db.delete(tokens).where(lt(tokens.usedAt, idleLimit));
