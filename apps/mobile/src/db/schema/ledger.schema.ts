@@ -1,0 +1,40 @@
+import { sql } from 'drizzle-orm';
+import {
+  index,
+  integer,
+  primaryKey,
+  sqliteTable,
+  text
+} from 'drizzle-orm/sqlite-core';
+
+/** One row for every record that this logbook has held, live or deleted. */
+export const ledgerTable = sqliteTable(
+  'ledger',
+  {
+    type: text().notNull(),
+    id: text().notNull(),
+    scope: text().notNull(),
+    updatedAt: text().notNull(),
+    deleted: integer({ mode: 'boolean' }).notNull(),
+    /** The server has not acknowledged this version. */
+    unsent: integer({ mode: 'boolean' }).notNull(),
+    /** When the record reached this device, in epoch milliseconds. */
+    arrivedAt: integer().notNull(),
+    /** Fields with no table to hold them: a deletion's, or those of a newer app. */
+    rest: text({ mode: 'json' }).$type<Record<string, unknown>>()
+  },
+  table => [
+    primaryKey({ columns: [table.type, table.id] }),
+    index('ledger_by_arrival').on(table.type, table.arrivedAt),
+    index('ledger_unsent')
+      .on(table.scope)
+      .where(sql`unsent = 1`)
+  ]
+);
+
+/** At most one row: whose logbook this is. A signed-out logbook has none. */
+export const keeperTable = sqliteTable('keeper', {
+  userId: text().primaryKey(),
+  /** The server's clock less the device's. */
+  clockOffsetMs: integer().notNull()
+});

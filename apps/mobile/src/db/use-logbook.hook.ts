@@ -1,0 +1,60 @@
+import { keepPreviousData, QueryClient, useQuery } from '@tanstack/react-query';
+import { createContext, use } from 'react';
+import type { Db } from './connection.types';
+import type { Logbook } from './logbook';
+
+export const LogbookContext = createContext<Logbook | null>(null);
+
+export function useLogbook() {
+  const logbook = use(LogbookContext);
+  if (!logbook) throw new Error('No logbook is open');
+  return logbook;
+}
+
+/** A query cache whose reads run again when a write announces one of their topics. */
+export function createReadCache(logbook: Logbook) {
+  const cache = new QueryClient();
+  logbook.subscribe(({ topics }) => {
+    const stale = {
+      predicate: ({ meta }: { meta?: { topics?: string[] } }) =>
+        meta?.topics?.some(topic => topics.has(topic)) ?? false
+    };
+    // An unwatched result is dropped, so that no screen or form opens on old data.
+    cache.removeQueries({ ...stale, type: 'inactive' });
+    // A first read under way may predate the write, and invalidating would not restart it.
+    void cache.cancelQueries(stale).then(() => cache.invalidateQueries(stale));
+  });
+  return cache;
+}
+
+export interface ReadOptions {
+  /** Names the read, and holds every value that it depends on. */
+  key: readonly unknown[];
+  /** The record types that it reads. */
+  topics: readonly string[];
+  /** Shows the last key's result while the next loads: for search and paging. */
+  keepPrevious?: boolean;
+}
+
+/**
+ * A live read: undefined until it has loaded, then kept current. `read` returns
+ * null for "none". A failure is thrown to the screen's error boundary.
+ */
+export function useRead<
+  Result extends object | string | number | boolean | null
+>(
+  { key, topics, keepPrevious }: ReadOptions,
+  read: (db: Db) => PromiseLike<Result>
+): Result | undefined {
+  const { db } = useLogbook();
+  return useQuery<Result>({
+    queryKey: key,
+    queryFn: async () => read(db),
+    meta: { topics },
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    networkMode: 'always',
+    staleTime: Infinity,
+    retry: false,
+    throwOnError: true
+  }).data;
+}

@@ -1,0 +1,107 @@
+import type { AnyRecord, Version } from '@logbook/core/versions';
+import { groupBy, inChunks } from '@/lib/utils/list.utils';
+import type { RunSql, SqlValue } from './connection.types';
+import { tableCodecs } from './table-codec';
+
+const ROWS_PER_STATEMENT = 250;
+const IN_LEDGER = new Set(['id', 'updatedAt', 'deleted']);
+const LISTED_IDS = 'id in (select value from json_each(?))';
+
+// A record keeps its first arrival, unless it returns from being deleted.
+const LEDGER_UPSERT = `on conflict (type, id) do update set
+  scope = excluded.scope, updatedAt = excluded.updatedAt, unsent = excluded.unsent,
+  arrivedAt = iif(deleted, excluded.arrivedAt, arrivedAt),
+  deleted = excluded.deleted, rest = excluded.rest`;
+
+export interface StoreOptions {
+  /** True for a change made on this device, false for the server's own version. */
+  unsent: boolean;
+  /** For history that reaches a new device: it counts as here since it was created. */
+  backdated?: boolean;
+}
+
+async function insertRows(
+  run: RunSql,
+  head: string,
+  rows: SqlValue[][],
+  tail = ''
+) {
+  const slots = `(${rows[0]?.map(() => '?').join()})`;
+  for (const chunk of inChunks(rows, ROWS_PER_STATEMENT)) {
+    const values = chunk.map(() => slots).join();
+    await run(`${head} values ${values} ${tail}`, chunk.flat());
+  }
+}
+
+function leftoverJson(record: AnyRecord, inTable?: Set<string>) {
+  const left = Object.keys(record).filter(
+    field => !inTable?.has(field) && !IN_LEDGER.has(field)
+  );
+  return left.length
+    ? JSON.stringify(Object.fromEntries(left.map(key => [key, record[key]])))
+    : null;
+}
+
+async function deleteLiveRows(run: RunSql, type: string, ids: string[]) {
+  const table = tableCodecs.get(type)?.table;
+  if (!table || !ids.length) return;
+  await run(`delete from ${table} where ${LISTED_IDS}`, [JSON.stringify(ids)]);
+}
+
+/** Stores validated versions as they are, each with its ledger row. An id occurs once. */
+export async function storeVersions(
+  run: RunSql,
+  versions: readonly Version[],
+  { unsent, backdated }: StoreOptions
+) {
+  const now = Date.now();
+  for (const [type, group] of groupBy(versions, version => version.type)) {
+    const codec = tableCodecs.get(type);
+    const records = group.map(version => version.record);
+
+    await deleteLiveRows(
+      run,
+      type,
+      records.filter(record => record.deleted).map(record => record.id)
+    );
+    if (codec) {
+      await insertRows(
+        run,
+        `insert or replace into ${codec.table} (${codec.columns.join()})`,
+        records.filter(record => !record.deleted).map(codec.encode)
+      );
+    }
+    await insertRows(
+      run,
+      'insert into ledger (type, id, scope, updatedAt, deleted, unsent, arrivedAt, rest)',
+      group.map(({ scope, record }) => [
+        type,
+        record.id,
+        scope,
+        record.updatedAt,
+        Number(record.deleted),
+        Number(unsent),
+        backdated ? Math.min(now, Date.parse(record.createdAt)) : now,
+        leftoverJson(record, record.deleted ? undefined : codec?.fields)
+      ]),
+      LEDGER_UPSERT
+    );
+  }
+}
+
+/** Drops a scope from this device and leaves no deletion to sync. Returns the types that it held. */
+export async function dropScope(run: RunSql, scope: string) {
+  const rows = await run(
+    'delete from ledger where scope = ? returning type, id',
+    [scope]
+  );
+  const byType = groupBy(rows, ([type]) => String(type));
+  for (const [type, group] of byType) {
+    await deleteLiveRows(
+      run,
+      type,
+      group.map(([, id]) => String(id))
+    );
+  }
+  return [...byType.keys()];
+}

@@ -1,0 +1,59 @@
+import { useSyncExternalStore } from 'react';
+import { createMMKV } from 'react-native-mmkv';
+import type * as z from 'zod';
+
+const storage = createMMKV({ id: 'settings' });
+
+export interface StoredValue<Value> {
+  get(): Value;
+  set(value: Value): void;
+  clear(): void;
+  subscribe(listener: () => void): () => void;
+}
+
+function parseJson(text: string | undefined): unknown {
+  try {
+    return text === undefined ? undefined : JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+/**
+ * A small value that is read synchronously and survives a restart. A missing or
+ * damaged one reaches the schema as undefined, so the schema supplies the default.
+ */
+export function storedValue<Value>(
+  key: string | (() => string),
+  schema: z.ZodCatch<z.ZodType<Value>>
+): StoredValue<Value> {
+  const currentKey = typeof key === 'string' ? () => key : key;
+  let last: { text: string | undefined; value: Value } | undefined;
+
+  return {
+    get() {
+      const text = storage.getString(currentKey());
+      if (!last || last.text !== text) {
+        last = { text, value: schema.parse(parseJson(text)) };
+      }
+      return last.value;
+    },
+    set: value => storage.set(currentKey(), JSON.stringify(value)),
+    clear: () => void storage.remove(currentKey()),
+    subscribe(listener) {
+      const subscription = storage.addOnValueChangedListener(changed => {
+        if (changed === currentKey()) listener();
+      });
+      return () => subscription.remove();
+    }
+  };
+}
+
+export function clearStoredUnder(prefix: string) {
+  for (const key of storage.getAllKeys()) {
+    if (key.startsWith(prefix)) storage.remove(key);
+  }
+}
+
+export const useStored = <Value>({ subscribe, get }: StoredValue<Value>) =>
+  useSyncExternalStore(subscribe, get);

@@ -1,0 +1,34 @@
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+const at = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+
+export default defineConfig({
+  plugins: [
+    {
+      name: 'sql-as-text',
+      load: id =>
+        id.endsWith('.sql')
+          ? `export default ${JSON.stringify(readFileSync(id, 'utf8'))}`
+          : null
+    },
+    {
+      // Sections declare their icons and components, which no unit test renders.
+      name: 'no-components',
+      enforce: 'pre',
+      resolveId: id => (id.startsWith('lucide-') ? '\0icon' : null),
+      load: id =>
+        id === '\0icon' || id.endsWith('.tsx') ? 'export default null' : null
+    }
+  ],
+  resolve: {
+    alias: {
+      '@': at('./src'),
+      'expo-crypto': 'node:crypto',
+      'expo-localization': at('./tests/support/localization.ts'),
+      'react-native-mmkv': at('./tests/support/mmkv.ts')
+    }
+  },
+  test: { name: 'mobile', include: ['tests/**/*.test.ts'] }
+});
