@@ -7,13 +7,15 @@ import {
   validatorCompiler
 } from 'fastify-type-provider-zod';
 import { version } from '../../../package.json';
+import { aiRoutes } from './ai/ai.routes';
 import { sendError } from './http/errors';
 import { registerRateLimits } from './http/rate-limit';
 import type { Services } from './http/routes';
 import { serviceRoutes } from './http/service.routes';
 import { registerSecurityHeaders, registerWeb } from './http/web';
+import { productRoutes } from './products/products.routes';
 
-const ROUTES = [serviceRoutes];
+const ROUTES = [serviceRoutes, productRoutes, aiRoutes];
 
 export async function buildApp(services: Services) {
   const { db, config } = services;

@@ -17,6 +17,15 @@ program
     console.log(`Workout Nutrition Log is running at ${url}`);
   });
 
+program
+  .command('import-products')
+  .description('load barcodes from an Open Food Facts export')
+  .argument('<file>', 'the downloaded CSV or JSONL file, gzipped or not')
+  .action(async (file: string) => {
+    const { runImport } = await import('./products/import.command');
+    await runImport(readConfig(process.env), file);
+  });
+
 await program.parseAsync().catch((error: Error) => {
   program.error(error.message);
 });

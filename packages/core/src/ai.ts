@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {
   gramsField,
+  kcal100Field,
   NAME_LENGTH,
   nameField,
   noteField,
@@ -13,10 +14,20 @@ import { recordSchemas } from './records';
 
 /** The most messages of a chat that one request carries; send the latest. */
 export const COACH_MESSAGES = 20;
-export const COACH_REPLY_LENGTH = 4000;
+const COACH_REPLY_LENGTH = 4000;
 
 /** The answer of `GET /ai/status`. The model is null while AI is not set up. */
 export const aiStatusSchema = z.object({ model: z.string().nullable() });
+
+/** Why an assistant failed. The daily limit answers `rate_limited`, like every other limit. */
+export type AiErrorCode =
+  | 'ai_not_set_up'
+  | 'ai_model_changed'
+  | 'ai_declined'
+  | 'ai_bad_answer'
+  | 'ai_failed'
+  | 'ai_busy'
+  | 'ai_timeout';
 
 // Strict, so that nothing but the typed text can ride along.
 const consented = <Shape extends z.ZodRawShape>(shape: Shape) =>
@@ -51,14 +62,20 @@ export const coachRequestSchema = consented({
 });
 
 /** Amounts are for the whole portion. A nutrient that the model left out is null. */
-export const foodDraftSchema = z.object({
-  name: nameField,
-  grams: gramsField.positive(),
-  kcal: recordSchemas.FoodLog.shape.kcal,
-  protein: orNull(gramsField),
-  carb: orNull(gramsField),
-  fat: orNull(gramsField)
-});
+export const foodDraftSchema = z
+  .object({
+    name: nameField,
+    grams: gramsField.positive(),
+    kcal: recordSchemas.FoodLog.shape.kcal,
+    protein: orNull(gramsField),
+    carb: orNull(gramsField),
+    fat: orNull(gramsField)
+  })
+  .refine(
+    ({ grams, kcal, protein, carb, fat }) =>
+      kcal100Field.safeParse((kcal * 100) / grams).success &&
+      [protein, carb, fat].every(part => (part ?? 0) <= grams)
+  );
 
 export const activityDraftSchema = z.object({
   name: nameField,

@@ -1,0 +1,247 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { afterAll, beforeEach, expect, test } from 'vitest';
+import { EXAMPLE_PRODUCTS } from '../src/products/examples';
+import { importProducts } from '../src/products/import-products';
+import { products } from '../src/products/products.schema';
+import { onEachDatabase } from './support/test-server';
+
+const folder = mkdtempSync(join(tmpdir(), 'logbook-products-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+const NAME = 'Crème "fraîche", 30%';
+const PRODUCT = {
+  barcode: '9521234000006',
+  name: NAME,
+  kcal100: 292,
+  protein100: 2.4,
+  carb100: 2.8,
+  fat100: 30,
+  servingG: 15
+};
+const HEADER =
+  'fat_100g,code,energy-kcal_100g,product_name,proteins_100g,serving_quantity,carbohydrates_100g';
+const TABBED_HEADER = HEADER.replaceAll(',', '\t');
+const TSV = `${TABBED_HEADER}\n30\t9521234000006\t292\t${NAME}\t2.4\t15\t2.8\n`;
+const QUOTED_NAME = '"Crème ""fraîche"", 30%"';
+const VALUES = {
+  'energy-kcal': 292,
+  proteins: 2.4,
+  carbohydrates: '2.8',
+  fat: 30
+};
+
+const mapValues = entryOf =>
+  Object.fromEntries(Object.entries(VALUES).map(entryOf));
+const jsonLine = fields =>
+  `${JSON.stringify({
+    code: PRODUCT.barcode,
+    product_name: NAME,
+    serving_quantity: '15',
+    nutriments: mapValues(([name, value]) => [`${name}_100g`, value]),
+    ...fields
+  })}\n`;
+const newerLine = (set = {}, source = 'packaging') =>
+  jsonLine({
+    schema_version: 1003,
+    nutriments: undefined,
+    nutrition: {
+      aggregated_set: {
+        per: '100g',
+        preparation: 'as_sold',
+        nutrients: mapValues(([name, value]) => [name, { value, source }]),
+        ...set
+      }
+    }
+  });
+
+onEachDatabase(server => {
+  const lookUp = code =>
+    server.call(`GET /products/${encodeURIComponent(code)}`);
+  const stored = () => server.db.select().from(products);
+  function load(content, onProgress) {
+    const path = join(folder, randomUUID());
+    writeFileSync(path, content);
+    return importProducts(server.db, path, onProgress);
+  }
+  beforeEach(() => server.db.delete(products).execute());
+
+  test('answers every bundled example without sign-in', async () => {
+    for (const [barcode, product] of EXAMPLE_PRODUCTS) {
+      expect(barcode).toMatch(/^952/);
+      expect((await lookUp(barcode)).body).toEqual(product);
+    }
+  });
+
+  test.each(['9529999999993', 'abc', '1'.repeat(40), "1' or '1'='1"])(
+    'answers 404 for %s',
+    async code => expect((await lookUp(code)).status).toBe(404)
+  );
+
+  test('limits each address by itself', async () => {
+    const { call } = await server.withSettings({ PRODUCT_RATE_LIMIT: '1' });
+    const statusFrom = async from =>
+      (await call('GET /products/95200002', { from })).status;
+    expect(await statusFrom('127.0.0.2')).toBe(200);
+    expect(await statusFrom('127.0.0.2')).toBe(429);
+    expect(await statusFrom('127.0.0.3')).toBe(200);
+  });
+
+  test('a UPC-A, the same with a leading 0, and its UPC-E are one product', async () => {
+    const spellings = ['042100005264', '0042100005264', '04252614'];
+    await load(spellings.map(code => jsonLine({ code })).join(''));
+    expect(await stored()).toHaveLength(1);
+    for (const code of spellings) {
+      expect((await lookUp(code)).body.barcode).toBe('0042100005264');
+    }
+  });
+
+  test('176 kJ alone are 42 kcal, with unknown nutrients and the credit', async () => {
+    await load(jsonLine({ nutriments: { energy_100g: 176, fat_100g: '' } }));
+    expect((await lookUp(PRODUCT.barcode)).body).toEqual({
+      ...PRODUCT,
+      kcal100: 42,
+      protein100: null,
+      carb100: null,
+      fat100: null,
+      credit: {
+        text: expect.stringMatching(/Open Food Facts.*Open Database License/),
+        url: `https://world.openfoodfacts.org/product/${PRODUCT.barcode}`
+      }
+    });
+  });
+
+  test.each([
+    ['the CSV export', TSV],
+    ['the CSV export, gzipped', gzipSync(TSV)],
+    ['the older JSONL', jsonLine()],
+    ['the newer JSONL', newerLine()],
+    [
+      'a drink in the newer JSONL, gzipped',
+      gzipSync(newerLine({ per: '100ml' }))
+    ],
+    ['JSONL from Windows', `\ufeff${jsonLine().trim()}\r\n\r\n`],
+    ['a last line without its break', TSV.trim()],
+    ['tabs with quoting', TSV.replace(NAME, QUOTED_NAME)],
+    [
+      'commas under a title',
+      `Extract\n\n${HEADER}\n30,9521234000006,292,${QUOTED_NAME},2.4,15,2.8\n,,,,,,`
+    ],
+    [
+      'semicolons',
+      `\ufeff${HEADER.replaceAll(',', ';')}\r\n30;9521234000006;292;${QUOTED_NAME};2,4;15;2,8`
+    ]
+  ])('reads %s', async (_, content) => {
+    const { imported, skipped } = await load(content);
+    expect([imported, skipped.size]).toEqual([1, 0]);
+    expect(await stored()).toEqual([PRODUCT]);
+  });
+
+  test.each([
+    [
+      { product_name: ' Tea &quot;A&amp;B&quot;\0\n\ud83d mix' },
+      { name: 'Tea "A&B" mix' }
+    ],
+    [
+      { product_name: `${'a'.repeat(58)}😀 more` },
+      { name: `${'a'.repeat(58)}…` }
+    ],
+    [{ product_name: '', product_name_en: 'Cream' }, { name: 'Cream' }],
+    [{ serving_quantity: undefined }, { servingG: 100 }],
+    [{ serving_quantity: 0 }, { servingG: 100 }],
+    [{ serving_quantity: 90_000 }, { servingG: 100 }],
+    [{ nutriments: { energy_100g: 0, fat_100g: 0 } }, { kcal100: 0, fat100: 0 }]
+  ])('tidies %j', async (fields, expected) => {
+    await load(jsonLine(fields));
+    expect((await lookUp(PRODUCT.barcode)).body).toMatchObject(expected);
+  });
+
+  test('counts the JSONL rows that it skips, by cause', async () => {
+    const withMacros = macros =>
+      jsonLine({ nutriments: { energy_100g: 900, ...macros } });
+    const { skipped } = await load(
+      [
+        jsonLine({ code: 'none' }),
+        '{"code":\n',
+        'null\n',
+        jsonLine({ product_name: null }),
+        jsonLine({ nutriments: null }),
+        newerLine({ per: 'serving' }),
+        newerLine({ preparation: 'prepared' }),
+        newerLine({}, 'estimate'),
+        ...[901, -1, 'lots'].map(kcal =>
+          jsonLine({ nutriments: { 'energy-kcal_100g': kcal } })
+        ),
+        withMacros({ fat_100g: 101 }),
+        withMacros({ fat_100g: 60, proteins_100g: 60 })
+      ].join('')
+    );
+    expect(Object.fromEntries(skipped)).toEqual({
+      'no valid barcode': 1,
+      'not a JSON object': 2,
+      'no name': 1,
+      'no energy per 100 g': 4,
+      'impossible energy': 3,
+      'impossible protein, carbohydrates or fat': 2
+    });
+    expect(await stored()).toEqual([]);
+  });
+
+  test('a stray quote, tab or byte in the CSV harms no other row', async () => {
+    const rows = [
+      '1\t9520001\t50\t"Open quote\t1\t1\t1',
+      '1\t9520002\t50\tStray\ttab\t1\t1\t1',
+      '1\t9520003\t50\tCaf\xe9\t1\t1\t1'
+    ];
+    expect(
+      await load(Buffer.from([TABBED_HEADER, ...rows].join('\n'), 'latin1'))
+    ).toEqual({
+      imported: 2,
+      damagedNames: 1,
+      skipped: new Map([['wrong number of columns', 1]])
+    });
+    expect((await stored()).map(({ name }) => name)).toEqual([
+      '"Open quote',
+      'Caf\ufffd'
+    ]);
+  });
+
+  test('a second run updates products and adds no duplicates', async () => {
+    await load(TSV);
+    await load(jsonLine({ nutriments: { 'energy-kcal_100g': 300 } }));
+    expect(await stored()).toMatchObject([{ kcal100: 300, fat100: null }]);
+  });
+
+  test('a download that was cut short fails, and a whole one then finishes', async () => {
+    const lines = Array.from({ length: 12_000 }, (_, at) =>
+      jsonLine({ code: 952e10 + at })
+    );
+    const whole = gzipSync(lines.join(''));
+    await expect(load(whole.subarray(0, -200))).rejects.toThrow(
+      /unexpected end/
+    );
+
+    const shares = [];
+    await load(whole, share => shares.push(share));
+    expect(shares.length).toBeGreaterThan(1);
+    expect(shares.at(-1)).toBe(1);
+    const rows = await stored();
+    expect(rows.filter(({ name }) => name === NAME)).toHaveLength(12_000);
+  });
+
+  test.each([
+    ['an empty file', '', /not an Open Food Facts export/],
+    [
+      'a web page',
+      '<p>Not found</p>\n'.repeat(50),
+      /not an Open Food Facts export/
+    ],
+    ['UTF-16', Buffer.from(TSV, 'utf16le'), /UTF-8/],
+    ['an endless line', gzipSync('{'.repeat(17e6)), /line is longer/]
+  ])('refuses %s', (_, content, message) =>
+    expect(load(content)).rejects.toThrow(message)
+  );
+});
