@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, readdirSync } from 'node:fs';
 import { chmod, mkdtemp, rm } from 'node:fs/promises';
-import { createServer } from 'node:net';
+import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -34,13 +34,13 @@ export async function startCluster() {
   const folder = await mkdtemp(join(tmpdir(), 'logbook-postgres-'));
   // PostgreSQL refuses to run as root, and its own user has to write here.
   const asOwner =
-    process.getuid() === 0 ? ['runuser', '-u', 'postgres', '--'] : [];
+    process.getuid?.() === 0 ? ['runuser', '-u', 'postgres', '--'] : [];
   if (asOwner.length) await chmod(folder, 0o777);
 
-  const run = (program, ...args) => {
-    const [file, ...rest] = [
+  const run = (program: string, ...args: string[]) => {
+    const [file = '', ...rest] = [
       ...asOwner,
-      join(binaries, program),
+      join(binaries ?? '', program),
       '-D',
       'data',
       ...args
@@ -49,7 +49,7 @@ export async function startCluster() {
   };
   const port = await freePort();
   const options = `-p ${port} -h 127.0.0.1 -k '' -c max_connections=200`;
-  const control = action =>
+  const control = (action: string) =>
     run('pg_ctl', action, '-w', '-m', 'fast', '-l', 'log', '-o', options);
 
   await run(
@@ -74,9 +74,9 @@ export async function startCluster() {
 }
 
 /** Makes an empty database on the server at `serverUrl`. */
-export async function createDatabase(serverUrl) {
+export async function createDatabase(serverUrl: string) {
   const name = `logbook_${randomUUID().replaceAll('-', '')}`;
-  const execute = async statement => {
+  const execute = async (statement: string) => {
     const client = new pg.Client(serverUrl);
     await client.connect();
     await client.query(statement).finally(() => client.end());
@@ -91,7 +91,7 @@ export async function createDatabase(serverUrl) {
 async function freePort() {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
-  const { port } = server.address();
+  const { port } = server.address() as AddressInfo;
   await once(server.close(), 'close');
   return port;
 }
