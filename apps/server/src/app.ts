@@ -8,14 +8,24 @@ import {
 } from 'fastify-type-provider-zod';
 import { version } from '../../../package.json';
 import { aiRoutes } from './ai/ai.routes';
+import { authRoutes } from './auth/auth.routes';
 import { sendError } from './http/errors';
 import { registerRateLimits } from './http/rate-limit';
 import type { Services } from './http/routes';
 import { serviceRoutes } from './http/service.routes';
 import { registerSecurityHeaders, registerWeb } from './http/web';
+import { shareRoutes } from './shares/share.routes';
+import { syncRoutes } from './sync/sync.routes';
 import { productRoutes } from './products/products.routes';
 
-const ROUTES = [serviceRoutes, productRoutes, aiRoutes];
+const ROUTES = [
+  serviceRoutes,
+  authRoutes,
+  syncRoutes,
+  shareRoutes,
+  productRoutes,
+  aiRoutes
+];
 
 export async function buildApp(services: Services) {
   const { db, config } = services;
@@ -32,6 +42,8 @@ export async function buildApp(services: Services) {
     },
     trustProxy: config.TRUST_PROXY,
     bodyLimit: 64 * 1024,
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
     requestTimeout: 120_000,
     frameworkErrors: sendError
   });

@@ -1,7 +1,10 @@
 #!/usr/bin/env node
+import { randomBytes } from 'node:crypto';
+import { text } from 'node:stream/consumers';
 import { Command } from 'commander';
 import { version } from '../../../package.json';
 import { readConfig } from './config';
+import { openDatabase, type Database } from './db/database';
 
 const program = new Command('workout-nutrition-log')
   .description('The server and web app of Workout Nutrition Log.')
@@ -26,6 +29,42 @@ program
     await runImport(readConfig(process.env), file);
   });
 
+program
+  .command('reset-password <email>')
+  .description('give an account a new password, and sign its devices out')
+  .option('--stdin', 'read the password instead of making one up')
+  .action(async (email: string, { stdin }: { stdin?: boolean }) => {
+    const { resetPassword } = await import('./operator');
+    const password = stdin
+      ? (await text(process.stdin)).replace(/\r?\n$/, '')
+      : randomBytes(12).toString('base64url');
+    await withDatabase(db => resetPassword(db, { email, password }));
+    console.log(stdin ? 'The password is set.' : `New password: ${password}`);
+  });
+
+program
+  .command('mark-restore')
+  .description(
+    'after restoring a backup: end all sign-ins and shares, and have devices send everything again'
+  )
+  .action(async () => {
+    const { markRestore } = await import('./operator');
+    await withDatabase(markRestore);
+    console.log('The restore is marked. Start the server.');
+  });
+
+program.addHelpText(
+  'after',
+  '\nSettings are environment variables: PORT (4000), HOST (127.0.0.1), DATABASE_URL,\nDATA_DIR and others. See docs/server.md.'
+);
+
+async function withDatabase(work: (db: Database) => Promise<void>) {
+  const { db, close } = await openDatabase(readConfig(process.env));
+  await work(db).finally(close);
+}
+
 await program.parseAsync().catch((error: Error) => {
-  program.error(error.message);
+  // A failed query's own message quotes its SQL and values.
+  const { message, code } = (error.cause ?? error) as NodeJS.ErrnoException;
+  program.error(message || `Failed: ${code}`);
 });

@@ -26,7 +26,7 @@ onEachDatabase(server => {
     const { call } = await server.withSettings({ WEB_DIR });
     const headers = { accept: 'text/html', 'accept-encoding': 'gzip, br' };
 
-    for (const path of ['/', '/baby/log?x=1', '/sync', '/shares']) {
+    for (const path of ['/', '/baby/log?x=1', '/sync']) {
       expect(await call(`GET ${path}`, { headers })).toMatchObject({
         status: 200,
         body: '<p>app',

@@ -31,3 +31,6 @@ export const requireSignIn =
     }
     request.userId = userId;
   };
+
+/** For `limitRate`, after `requireSignIn`. */
+export const byAccount = (request: FastifyRequest) => request.userId;

@@ -1,5 +1,6 @@
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import type { Config } from '../config';
+import { ensureEpoch, startNewEpoch } from './epoch.repository';
 
 interface RowsResult extends PgQueryResultHKT {
   type: Record<'rows', this['row'][]>;
@@ -16,7 +17,14 @@ export interface Connection {
 }
 
 /** Opens PostgreSQL, or without DATABASE_URL the embedded database, fully migrated. */
-export async function openDatabase(config: Config): Promise<Connection> {
+export async function openDatabase(config: Config) {
+  const connection = await connect(config);
+  await ensureEpoch(connection.db);
+  if (connection.mayHaveLostWrites) await startNewEpoch(connection.db);
+  return connection;
+}
+
+async function connect(config: Config): Promise<Connection> {
   // Loaded on demand, so that a server pays for only the driver that it uses.
   if (config.DATABASE_URL) {
     const { openPostgres } = await import('./postgres');

@@ -1,6 +1,8 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import * as z from 'zod';
 import type { Config } from '../config';
 import type { Database } from '../db/database';
+import { errorResponses } from './errors';
 
 export interface Services {
   db: Database;
@@ -9,3 +11,6 @@ export interface Services {
 
 /** One folder's routes: a plugin that is handed the services. */
 export type Routes = FastifyPluginAsyncZod<Services>;
+
+/** The `response` schema of a route that has nothing to say when it succeeds. */
+export const noContent = { 204: z.undefined(), ...errorResponses };

@@ -1,0 +1,8 @@
+import { boolean, pgTable, timestamp, uuid } from 'drizzle-orm/pg-core';
+
+/** One row. Cursors carry its id, which changes whenever the server may have lost data. */
+export const epoch = pgTable('epoch', {
+  isOnlyRow: boolean().primaryKey().default(true),
+  id: uuid().notNull().defaultRandom(),
+  lostAt: timestamp({ withTimezone: true })
+});

@@ -1,0 +1,118 @@
+import { idField } from '@logbook/core/fields';
+import type { Refusal } from '@logbook/core/sync';
+import { ACCOUNT_SCOPE } from '@logbook/core/versions';
+import { inArray } from 'drizzle-orm';
+import { users } from '../auth/auth.schema';
+import type { Database } from '../db/database';
+import { endSharesOf } from '../shares/share.repository';
+import { refuseAll, type Change } from './change';
+import { mergeScope, type Writer } from './merge';
+import {
+  deleteLogs,
+  findStored,
+  repeatRecords,
+  storeRows
+} from './record.repository';
+import {
+  addAuthors,
+  lockScopes,
+  reachableScopes,
+  updateScope,
+  type Scope
+} from './scope.repository';
+
+export interface Upload {
+  userId: string;
+  lostAt: Date | null;
+  groups: { scope: Scope; changes: Change[] }[];
+  /** The device's positions. One moves past the device's own writes if nothing else lies between. */
+  positions: Map<string, number>;
+}
+
+/** Stores a page in one transaction, and returns what it refused. */
+export async function upload(db: Database, request: Upload) {
+  const { userId, groups, positions } = request;
+  const writer = {
+    userId,
+    now: Date.now(),
+    loss: await describeLoss(db, request)
+  };
+
+  return db.transaction(async tx => {
+    await lockScopes(
+      tx,
+      groups.map(({ scope }) => scope.id)
+    );
+    // Read again under the locks, so that nothing slips in after a revocation.
+    const reachable = await reachableScopes(tx, userId);
+    const refused: Refusal[] = [];
+
+    for (const {
+      scope: { id, name },
+      changes
+    } of groups) {
+      const scope = reachable.get(name);
+      if (scope?.id !== id) {
+        refused.push(...refuseAll(changes));
+        continue;
+      }
+      const outcome = await writeScope(tx, scope, changes, writer);
+      refused.push(...outcome.refused);
+      if (outcome.isAsSent && (positions.get(name) ?? 0) === scope.counter) {
+        positions.set(name, scope.counter + outcome.rows.length);
+      }
+    }
+    return refused;
+  });
+}
+
+async function writeScope(
+  tx: Database,
+  scope: Scope,
+  changes: Change[],
+  writer: Writer
+) {
+  const stored = await findStored(
+    tx,
+    scope.id,
+    changes.map(({ record }) => record.id)
+  );
+  const outcome = mergeScope(scope, stored, changes, writer);
+  const { rows, isLive, repeat, deletedAt } = outcome;
+
+  if (rows.length) {
+    await storeRows(tx, scope, rows);
+    await updateScope(tx, scope.id, {
+      isLive,
+      counter: scope.counter + rows.length
+    });
+  }
+  const authorIds = new Set(rows.flatMap(row => row.authorId ?? []));
+  if (authorIds.size && scope.name !== ACCOUNT_SCOPE) {
+    await addAuthors(tx, scope.id, [...authorIds]);
+  }
+  if (repeat.length) await repeatRecords(tx, scope.id, repeat);
+  if (deletedAt) {
+    await deleteLogs(tx, scope, deletedAt);
+    await endSharesOf(tx, scope.id);
+  }
+  return outcome;
+}
+
+async function describeLoss(db: Database, { lostAt, groups }: Upload) {
+  if (!lostAt) return undefined;
+  const claimed = new Set(
+    groups.flatMap(({ changes }) =>
+      changes.map(({ record }) => record.authorId)
+    )
+  );
+  const ids = [...claimed].flatMap(id => idField.safeParse(id).data ?? []);
+  const known = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(inArray(users.id, ids));
+  return {
+    at: lostAt.getTime(),
+    knownAuthors: new Set(known.map(({ id }) => id))
+  };
+}

@@ -1,0 +1,71 @@
+import * as z from 'zod';
+import { userSchema } from './accounts';
+import { isRecordType, recordSchemas } from './records';
+import { ACCOUNT_SCOPE, scopeOf, type Version } from './versions';
+
+/** A page, in either direction, ends at whichever of these it reaches first. */
+export const PAGE_RECORDS = 1000;
+export const PAGE_SIZE = 1_000_000;
+
+export const syncRequestSchema = z.object({
+  /** The last cursor received for each scope. A scope left out starts from its beginning. */
+  cursors: z.record(z.string().max(64), z.string().max(200)).default({}),
+  /** Each is checked alone, so that a bad one never blocks the others. */
+  changes: z
+    .array(z.unknown().describe('{ type, scope, record }'))
+    .max(PAGE_RECORDS)
+    .default([])
+});
+
+const refusalSchema = z.object({
+  /** Which of the request's changes. Those not named were stored. */
+  index: z.int(),
+  reason: z
+    .enum([
+      'invalid',
+      'forbidden',
+      'conflict',
+      'future_stamp',
+      'no_access',
+      'subject_deleted'
+    ])
+    .catch('invalid'),
+  message: z.string()
+});
+
+const scopeStateSchema = z.object({
+  scope: z.string(),
+  cursor: z.string(),
+  /** False while more pages of this scope wait. */
+  isComplete: z.boolean(),
+  owner: userSchema,
+  authors: z.array(userSchema),
+  /** Told to the owner only. */
+  members: z.array(userSchema)
+});
+
+export const syncResponseSchema = z.object({
+  serverTime: z.iso.datetime(),
+  /** The server lost data. It ignored this request's changes, and wants every record again. */
+  resend: z.boolean(),
+  /** Shared scopes that this account can no longer reach. */
+  ended: z.array(z.string()),
+  refused: z.array(refusalSchema),
+  scopes: z.array(scopeStateSchema),
+  changes: z.array(
+    z.object({ type: z.string(), scope: z.string(), record: z.unknown() })
+  )
+});
+
+export type SyncRequest = z.output<typeof syncRequestSchema>;
+export type SyncResponse = z.output<typeof syncResponseSchema>;
+export type Refusal = z.output<typeof refusalSchema>;
+export type ScopeState = z.output<typeof scopeStateSchema>;
+
+/** Whether a record may live in its scope: a subject's holds that subject and its logs only. */
+export function fitsScope({ type, scope, record }: Version) {
+  const isLog = !isRecordType(type) || 'subjectId' in recordSchemas[type].shape;
+  if (type !== 'Subject' && !isLog) return scope === ACCOUNT_SCOPE;
+  // A deleted log no longer names its subject.
+  return (isLog && record.deleted) || scopeOf(type, record) === scope;
+}
