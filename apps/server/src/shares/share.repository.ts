@@ -1,11 +1,4 @@
-import { randomInt } from 'node:crypto';
-import {
-  INVITE_ALPHABET,
-  INVITE_DAYS,
-  INVITE_LENGTH,
-  type Invite,
-  type Share
-} from '@logbook/core/shares';
+import { INVITE_DAYS, type Invite, type Share } from '@logbook/core/shares';
 import { and, eq, gt, or, sql } from 'drizzle-orm';
 import { users } from '../auth/auth.schema';
 import type { Database } from '../db/database';
@@ -15,6 +8,7 @@ import {
   reachableScopes,
   type Scope
 } from '../sync/scope.repository';
+import { newInviteCode } from './invite-code';
 import { shares } from './share.schema';
 
 const isOpenInvite = and(
@@ -32,12 +26,6 @@ const ownerOnly = () =>
   new HttpError(403, 'owner_only', 'Only the owner can change who has access.');
 const inviteGone = () =>
   new HttpError(410, 'invite_gone', 'Invite no longer valid');
-
-export const newInviteCode = () =>
-  Array.from(
-    { length: INVITE_LENGTH },
-    () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)]
-  ).join('');
 
 const describe = (
   scope: Scope,

@@ -1,0 +1,179 @@
+import { randomUUID } from 'node:crypto';
+import { signInSchema, signUpSchema } from '@logbook/core/accounts';
+import { INVITE_DAYS, inviteSchema, redeemSchema } from '@logbook/core/shares';
+import { newInviteCode } from '../../../server/src/shares/invite-code';
+import { ApiError } from '../../src/sync/api/request';
+import { endShares, exchange, put, reachable } from './memory-sync';
+
+function refuse(status, code) {
+  throw new ApiError(code, status);
+}
+
+const valid = (schema, body) =>
+  schema.safeParse(body).data ?? refuse(400, 'invalid');
+
+const describe = ({ scope, ...share }) => ({
+  ...share,
+  subjectId: scope.name,
+  ownerId: scope.ownerId
+});
+
+/** An in-memory stand-in for the server. `apiFor(token)` has the methods of the app's `Api`. */
+export function createMemoryServer({
+  now = () => Date.now(),
+  pageRecords
+} = {}) {
+  let state = {
+    epochId: randomUUID(),
+    users: [],
+    tokens: new Map(),
+    scopes: [],
+    shares: []
+  };
+
+  function signIn({ id, email }) {
+    const token = randomUUID();
+    state.tokens.set(token, id);
+    return { token, user: { id, email } };
+  }
+  const isOpen = share =>
+    share.status === 'pending' && Date.parse(share.expiresAt) > now();
+
+  function methodsFor(token) {
+    const me = () =>
+      state.users.find(user => user.id === state.tokens.get(token)) ??
+      refuse(401, 'signed_out');
+    function subject(id) {
+      const scope = reachable(state, me().id).get(id);
+      return scope?.isLive ? scope : refuse(404, 'not_found');
+    }
+    return {
+      signup(body) {
+        const user = { id: randomUUID(), ...valid(signUpSchema, body) };
+        if (state.users.some(({ email }) => email === user.email))
+          refuse(409, 'email_taken');
+        state.users.push(user);
+        return signIn(user);
+      },
+      login(body) {
+        const { email, password } = valid(signInSchema, body);
+        const user = state.users.find(
+          user => user.email === email && user.password === password
+        );
+        return signIn(user ?? refuse(401, 'wrong_credentials'));
+      },
+      logout: () => void (me() && state.tokens.delete(token)),
+      deleteAccount(password) {
+        const { id, password: right } = me();
+        if (password !== right) refuse(403, 'wrong_password');
+        state.users = state.users.filter(user => user.id !== id);
+        state.scopes = state.scopes.filter(scope => scope.ownerId !== id);
+        state.shares = state.shares.filter(
+          share => share.memberId !== id && share.scope.ownerId !== id
+        );
+        for (const scope of state.scopes) {
+          for (const row of [...scope.rows.values()].filter(
+            row => row.authorId === id
+          )) {
+            put(scope, {
+              ...row,
+              authorId: null,
+              body: row.body.replace(`"${id}"`, 'null')
+            });
+          }
+        }
+      },
+      sync: body => exchange(state, me().id, body, { now, pageRecords }),
+      share(body) {
+        const { subjectId, email = null } = valid(inviteSchema, body);
+        const scope = subject(subjectId);
+        if (scope.ownerId !== me().id) refuse(403, 'owner_only');
+        const expiresAt = new Date(
+          now() + INVITE_DAYS * 86_400_000
+        ).toISOString();
+        const share = {
+          id: randomUUID(),
+          scope,
+          memberId: null,
+          email,
+          inviteCode: newInviteCode(),
+          expiresAt,
+          status: 'pending'
+        };
+        state.shares.push(share);
+        return describe(share);
+      },
+      shares(subjectId) {
+        const scope = subject(subjectId);
+        const shares = state.shares
+          .filter(
+            share =>
+              share.scope === scope &&
+              (share.status === 'active' || isOpen(share))
+          )
+          .filter(share => [scope.ownerId, share.memberId].includes(me().id));
+        return { shares: shares.map(describe) };
+      },
+      redeem(typed) {
+        const { id, email } = me();
+        const { code } = valid(redeemSchema, { code: typed });
+        const share = state.shares.find(
+          share => share.inviteCode === code && isOpen(share)
+        );
+        if (share?.scope.ownerId === id) refuse(409, 'own_invite');
+        if (!share || (share.email ?? email) !== email)
+          refuse(410, 'invite_gone');
+        if (reachable(state, id).get(share.scope.name)?.isLive)
+          refuse(409, 'already_held');
+        return describe(
+          Object.assign(share, { status: 'active', memberId: id, email })
+        );
+      },
+      revoke(shareId) {
+        const { id } = me();
+        const share = state.shares.find(share => share.id === shareId);
+        if (share?.memberId === id && share.status === 'active')
+          refuse(403, 'owner_only');
+        if (share?.scope.ownerId !== id) refuse(404, 'not_found');
+        share.status = 'revoked';
+      },
+      leave(subjectId) {
+        const { id } = me();
+        endShares(
+          state,
+          share => share.scope.name === subjectId && share.memberId === id
+        );
+      }
+    };
+  }
+
+  const server = {
+    /** Stands between every call and its answer. Replace it to fail, delay or repeat calls. */
+    network: async (call, _method) => call(),
+    apiFor: token =>
+      Object.fromEntries(
+        Object.entries(methodsFor(token)).map(([name, method]) => [
+          name,
+          argument =>
+            server.network(
+              () => structuredClone(method(structuredClone(argument))),
+              name
+            )
+        ])
+      ),
+    backUp: () => structuredClone(state),
+    /** Goes back to a backup, as after an unclean stop of the embedded database. */
+    loseDataSince(backup) {
+      state = {
+        ...structuredClone(backup),
+        epochId: randomUUID(),
+        lostAt: now()
+      };
+    },
+    markRestore() {
+      server.loseDataSince({ ...state, tokens: new Map() });
+      endShares(state, () => true);
+    }
+  };
+  return server;
+}

@@ -1,0 +1,45 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+import { fileURLToPath } from 'node:url';
+
+const SOURCE = [
+  '--import',
+  'tsx',
+  fileURLToPath(new URL('../../src/cli.ts', import.meta.url))
+];
+
+/** Runs the real command. `ended` gives its exit code and all that it printed. */
+export function runCommand(args, env, entry = SOURCE) {
+  const child = spawn(process.execPath, [...entry, ...args], {
+    env: { PATH: process.env.PATH, PORT: '0', ...env }
+  });
+  let output = '';
+  child.stdout.on('data', chunk => (output += chunk));
+  const ended = Promise.all([once(child, 'close'), text(child.stderr)]).then(
+    ([[code], errors]) => ({
+      code,
+      output: output + errors
+    })
+  );
+  return { child, ended };
+}
+
+export async function startProcess(env, entry) {
+  const { child, ended } = runCommand([], env, entry);
+  const url = await new Promise((resolve, reject) => {
+    child.stdout.on('data', chunk => {
+      const address = /running at (\S+)/.exec(chunk)?.[1];
+      if (address) resolve(address);
+    });
+    ended.then(({ output }) => reject(new Error(output)));
+  });
+  return {
+    url,
+    pid: child.pid,
+    stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      return ended;
+    }
+  };
+}
