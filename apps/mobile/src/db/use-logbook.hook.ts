@@ -1,7 +1,9 @@
+import type { RecordType } from '@logbook/core/records';
 import { keepPreviousData, QueryClient, useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import type { Db } from './connection.types';
 import type { Logbook } from './logbook';
+import { findRecord } from './record.repository';
 
 export const LogbookContext = createContext<Logbook | null>(null);
 
@@ -57,4 +59,15 @@ export function useRead<
     retry: false,
     throwOnError: true
   }).data;
+}
+
+/** One live record: undefined while it loads, and null with no id or once it is gone. */
+export function useRecord<Type extends RecordType>(
+  type: Type,
+  id: string | null
+) {
+  const record = useRead({ key: ['record', type, id], topics: [type] }, db =>
+    id ? findRecord(db, type, id) : Promise.resolve(null)
+  );
+  return id ? record : null;
 }

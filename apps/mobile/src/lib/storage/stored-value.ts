@@ -49,9 +49,10 @@ export function storedValue<Value>(
   };
 }
 
-export function clearStoredUnder(prefix: string) {
+/** Removes the value at a slash-separated path, and all below it. */
+export function clearStoredUnder(path: string) {
   for (const key of storage.getAllKeys()) {
-    if (key.startsWith(prefix)) storage.remove(key);
+    if (`${key}/`.startsWith(`${path}/`)) storage.remove(key);
   }
 }
 

@@ -32,3 +32,7 @@ export const sumOf = <Item>(
   items: readonly Item[],
   valueOf: (item: Item) => number | null
 ) => items.reduce((sum, item) => sum + (valueOf(item) ?? 0), 0);
+
+/** Joins the parts of a line of detail that are there: `120 ml · Left`. */
+export const dotted = (...parts: (string | false | null | undefined)[]) =>
+  parts.filter(Boolean).join(' · ');

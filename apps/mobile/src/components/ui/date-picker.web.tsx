@@ -1,0 +1,38 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { useState } from 'react';
+import { classes } from '@/lib/utils/classes.utils';
+import type * as Native from './date-picker';
+import { fieldBox } from './field-frame';
+
+export const DatePicker: typeof Native.DatePicker = ({
+  label,
+  mode,
+  value,
+  onChange
+}) => {
+  // The input reports nothing valid while it is half typed.
+  const [typed, setTyped] = useState<string | null>(null);
+  const date = lightFormat(value, 'yyyy-MM-dd');
+  const time = lightFormat(value, 'HH:mm');
+
+  return (
+    <input
+      type={mode}
+      aria-label={label}
+      max={mode === 'date' ? '9999-12-31' : undefined}
+      className={classes(
+        fieldBox(),
+        'w-full min-w-0 font-normal text-[16px] text-ink'
+      )}
+      value={typed ?? (mode === 'date' ? date : time)}
+      onBlur={() => setTyped(null)}
+      onChange={({ target: { value: text } }) => {
+        setTyped(text);
+        if (!text) return;
+        onChange(
+          new Date(mode === 'date' ? `${text}T${time}` : `${date}T${text}`)
+        );
+      }}
+    />
+  );
+};

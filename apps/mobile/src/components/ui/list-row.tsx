@@ -1,0 +1,60 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, IconTile } from './icon';
+import { Tappable } from './tappable';
+import { Text } from './text';
+
+interface Props {
+  title: string;
+  detail?: string | null;
+  icon?: LucideIcon;
+  /** A short figure at the end of the row. */
+  value?: string;
+  /** A control at the end of a row that is not itself pressed. */
+  control?: ReactNode;
+  onPress?: () => void;
+}
+
+const ROW = 'min-h-16 flex-row items-center gap-3 px-4 py-2';
+
+export function ListRow({
+  title,
+  detail,
+  icon,
+  value,
+  control,
+  onPress
+}: Props) {
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} />}
+      <View className="flex-1">
+        <Text className="font-medium" numberOfLines={2}>
+          {title}
+        </Text>
+        {!!detail && (
+          <Text variant="small" tone="soft" numberOfLines={2}>
+            {detail}
+          </Text>
+        )}
+      </View>
+      {!!value && (
+        <Text variant="label" tone="soft" tabular>
+          {value}
+        </Text>
+      )}
+      {control}
+    </>
+  );
+
+  return onPress ? (
+    <Tappable className={ROW} onPress={onPress}>
+      {content}
+      <Icon as={ChevronRight} tone="soft" size={16} />
+    </Tappable>
+  ) : (
+    <View className={ROW}>{content}</View>
+  );
+}

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, View } from 'react-native';
+import { PaletteScope } from '@/theme/palette-scope';
+import { Button } from './button';
+import { Card } from './card';
+import { useQuestion } from './question.store';
+import { Text } from './text';
+
+export function QuestionDialog() {
+  const { t } = useTranslation();
+  const { open } = useQuestion();
+  if (!open) return null;
+  const { title, message, action, destructive = true, answer } = open;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => answer(false)}
+    >
+      <PaletteScope className="flex-1">
+        <View className="flex-1 items-center justify-center bg-veil px-6 py-16">
+          <Card className="max-h-full w-full max-w-sm gap-5 rounded-xl p-5">
+            <ScrollView contentContainerClassName="gap-2">
+              <Text variant="title" role="heading">
+                {title}
+              </Text>
+              <Text tone="soft">{message}</Text>
+            </ScrollView>
+            <View className="flex-row flex-wrap gap-2">
+              <Button
+                className="grow"
+                look="outlined"
+                label={t('common.cancel')}
+                onPress={() => answer(false)}
+              />
+              <Button
+                className="grow"
+                look={destructive ? 'danger' : 'filled'}
+                label={action}
+                onPress={() => answer(true)}
+              />
+            </View>
+          </Card>
+        </View>
+      </PaletteScope>
+    </Modal>
+  );
+}

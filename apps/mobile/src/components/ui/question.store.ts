@@ -1,0 +1,25 @@
+import { create } from 'zustand';
+
+interface Question {
+  title: string;
+  message: string;
+  /** The label of the button that goes ahead. */
+  action: string;
+  /** False where going ahead destroys nothing. */
+  destructive?: boolean;
+}
+
+export const useQuestion = create<{
+  open: (Question & { answer: (yes: boolean) => void }) | null;
+}>(() => ({ open: null }));
+
+/** Asks before something that cannot be undone. Resolves to whether to go ahead. */
+export const askFirst = (question: Question) =>
+  new Promise<boolean>(resolve => {
+    useQuestion.getState().open?.answer(false);
+    const answer = (yes: boolean) => {
+      useQuestion.setState({ open: null });
+      resolve(yes);
+    };
+    useQuestion.setState({ open: { ...question, answer } });
+  });

@@ -1,0 +1,1 @@
+export const exercises = { title: 'Exercise library' } as const;

@@ -1,0 +1,11 @@
+export { baby } from './baby';
+export { common } from './common';
+export { exercises } from './exercises';
+export { mood } from './mood';
+export { nutrition } from './nutrition';
+export { routines } from './routines';
+export { sections } from './sections';
+export { settings } from './settings';
+export { subjects } from './subjects';
+export { weight } from './weight';
+export { workouts } from './workouts';

@@ -1,0 +1,4 @@
+export const weight = {
+  title: 'Weight',
+  blurb: 'Your body weight over time'
+} as const;

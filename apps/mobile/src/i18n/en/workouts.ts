@@ -1,0 +1,4 @@
+export const workouts = {
+  title: 'Workouts',
+  blurb: 'Schedules, sets and history'
+} as const;

@@ -1,0 +1,47 @@
+import { shiftDay, startOf } from '@logbook/core/days';
+import { format } from 'date-fns/format';
+import { getCalendars } from 'expo-localization';
+import { t } from '@/i18n';
+
+export const USES_24_HOURS = getCalendars()[0].uses24hourClock ?? true;
+
+const yearUnlessSame = (day: string, today: string) =>
+  day.slice(0, 4) === today.slice(0, 4) ? '' : ' yyyy';
+
+/** `3 Jan`, with the year if it is not this one. */
+export const showDate = (day: string, today: string) =>
+  format(startOf(day), `d MMM${yearUnlessSame(day, today)}`);
+
+/** `Today`, `Yesterday`, `Tomorrow` or `Sun 3 Jan`. */
+export function showDay(day: string, today: string) {
+  if (day === today) return t('common.today');
+  if (day === shiftDay(today, -1)) return t('common.yesterday');
+  if (day === shiftDay(today, 1)) return t('common.tomorrow');
+  return format(startOf(day), `EEE d MMM${yearUnlessSame(day, today)}`);
+}
+
+/** `Wednesday 6 January`, above a tab's title. */
+export const showFullDay = (day: string) => format(startOf(day), 'EEEE d MMMM');
+
+export const showTime = (instant: string) =>
+  format(new Date(instant), USES_24_HOURS ? 'HH:mm' : 'h:mm a');
+
+/** A length of time in words: `45 min`, `2 h 5 min`, `3 days`. */
+export function showSpan(ms: number) {
+  const minutes = Math.max(0, Math.floor(ms / 60_000));
+  const hours = Math.floor(minutes / 60);
+  if (hours >= 48) return t('common.days', { count: Math.floor(hours / 24) });
+  return hours
+    ? t('common.hours', { hours, minutes: minutes % 60 })
+    : t('common.minutes', { minutes });
+}
+
+/** Whole seconds as a clock shows them: `1:30`, `1:02:05`. */
+export function showClock(seconds: number) {
+  const two = (value: number) => String(Math.floor(value)).padStart(2, '0');
+  const lead =
+    seconds < 3600
+      ? Math.floor(seconds / 60)
+      : `${Math.floor(seconds / 3600)}:${two((seconds / 60) % 60)}`;
+  return `${lead}:${two(seconds % 60)}`;
+}

@@ -1,0 +1,29 @@
+import {
+  CommonActions,
+  useNavigation,
+  useRoute
+} from '@react-navigation/native';
+
+/**
+ * Takes this screen off its stack, also when it is not on top. Calling it twice
+ * is harmless, and a screen that a link opened alone gives way to the stack's first.
+ */
+export function useCloseScreen() {
+  const navigation = useNavigation();
+  const { key } = useRoute();
+
+  return () => {
+    const state = navigation.getState();
+    if (!state?.routes.some(route => route.key === key)) return;
+    const others = state.routes.filter(route => route.key !== key);
+    const routes = others.length ? others : [{ name: state.routeNames[0] }];
+    navigation.dispatch({
+      ...CommonActions.reset({
+        ...state,
+        routes,
+        index: routes.length - 1
+      } as typeof state),
+      target: state.key
+    });
+  };
+}
