@@ -1,0 +1,72 @@
+import type { RecordType } from '@logbook/core/records';
+import Trash from 'lucide-react-native/icons/trash';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import type { Row } from '@/db/schema/records.schema';
+import { useRecord } from '@/db/use-logbook.hook';
+import { forgetRemembered, type MemoryKey } from '@/sections/remembered';
+import { useDeleteWithUndo } from '../hooks/use-delete-with-undo.hook';
+import type { EntrySheetControl } from '../hooks/use-entry-sheet.hook';
+
+/** What the form inside an `EntrySheet` is given. */
+export interface EntryForm<Type extends RecordType> {
+  /** Null for a new entry. */
+  entry: Row<Type> | null;
+  draftKey: MemoryKey;
+  onSaved: () => void;
+}
+
+interface Props<Type extends RecordType> {
+  control: EntrySheetControl;
+  type: Type;
+  title: (entry: Row<Type> | null, variant: string) => string;
+  /** Replaces the usual delete with Undo. */
+  onDelete?: (entry: Row<Type>) => void;
+  children: (form: EntryForm<Type>, variant: string) => ReactNode;
+}
+
+/** The sheet in which one record is added, edited or deleted. */
+export function EntrySheet<Type extends RecordType>({
+  control: { target, draftKey, close },
+  type,
+  title,
+  onDelete,
+  children
+}: Props<Type>) {
+  const { t } = useTranslation();
+  const deleteWithUndo = useDeleteWithUndo();
+  const entry = useRecord(type, target?.id ?? null);
+  if (!target || entry === undefined || (target.id && !entry)) return null;
+
+  function remove(doomed: Row<Type>, id: string) {
+    close();
+    forgetRemembered(draftKey);
+    if (onDelete) onDelete(doomed);
+    else deleteWithUndo(tx => tx.remove(type, [id]));
+  }
+  const { id, variant } = target;
+
+  return (
+    <Sheet
+      open
+      title={title(entry, variant)}
+      onClose={close}
+      actions={
+        entry && id ? (
+          <IconButton
+            icon={Trash}
+            tone="alarm"
+            label={t('common.delete')}
+            onPress={() => remove(entry, id)}
+          />
+        ) : null
+      }
+    >
+      <Fragment key={draftKey}>
+        {children({ entry, draftKey, onSaved: close }, variant)}
+      </Fragment>
+    </Sheet>
+  );
+}

@@ -1,0 +1,121 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  withTiming
+} from 'react-native-reanimated';
+import { Icon } from '@/components/ui/icon';
+import { Tappable } from '@/components/ui/tappable';
+import { Text } from '@/components/ui/text';
+import { useSections } from '../hooks/use-sections.hook';
+import { visibleTabs } from '../layout';
+import { MORE_KEY } from '../places';
+
+const TAB = 'min-h-14 flex-1 items-center gap-0.5 py-1.5';
+
+function TabFace({
+  icon,
+  title,
+  active
+}: {
+  icon: LucideIcon;
+  title: string;
+  active: boolean;
+}) {
+  const tone = active ? 'ember' : 'soft';
+  return (
+    <>
+      <View className="h-8 justify-center">
+        <Icon as={icon} tone={tone} size={22} />
+      </View>
+      <Text
+        variant="caption"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+        className="text-[11px] tracking-tight"
+      >
+        {title}
+      </Text>
+    </>
+  );
+}
+
+function Pill({ index, count }: { index: number; count: number }) {
+  const slide = useAnimatedStyle(() => ({
+    left: withTiming(`${(100 * index) / count}%` as const, { duration: 180 })
+  }));
+  return (
+    <Animated.View
+      style={[
+        {
+          position: 'absolute',
+          top: 6,
+          width: `${100 / count}%`,
+          alignItems: 'center'
+        },
+        slide
+      ]}
+    >
+      <View className="h-8 w-12 rounded-full bg-glow" />
+    </Animated.View>
+  );
+}
+
+interface Props {
+  /** The key of the tab in view; by default the first. A section in More lights More. */
+  activeKey?: string;
+  /** Without it, the strip is a picture of the tab bar. */
+  onPress?: (key: string) => void;
+}
+
+/** The visible tabs in their order, and More. */
+export function TabStrip({ activeKey, onPress }: Props) {
+  const { t } = useTranslation();
+  const { registry, layout } = useSections();
+  const tabs = [
+    ...visibleTabs(registry, layout),
+    { key: MORE_KEY, icon: Ellipsis, title: () => t('sections.more') }
+  ];
+  const found = activeKey ? tabs.findIndex(({ key }) => key === activeKey) : 0;
+  const activeIndex = found < 0 ? tabs.length - 1 : found;
+  const names = tabs.map(({ title }) => title()).join(', ');
+
+  return (
+    <View
+      className="flex-row"
+      {...(onPress
+        ? { role: 'tablist' }
+        : {
+            role: 'img',
+            accessible: true,
+            'aria-label': t('sections.previewOf', { tabs: names })
+          })}
+    >
+      <Pill index={activeIndex} count={tabs.length} />
+      {tabs.map(({ key, icon, title }, index) => {
+        const face = (
+          <TabFace icon={icon} title={title()} active={index === activeIndex} />
+        );
+        return onPress ? (
+          <Tappable
+            key={key}
+            role="tab"
+            aria-label={title()}
+            aria-selected={index === activeIndex}
+            className={TAB}
+            onPress={() => onPress(key)}
+          >
+            {face}
+          </Tappable>
+        ) : (
+          <View key={key} className={TAB}>
+            {face}
+          </View>
+        );
+      })}
+    </View>
+  );
+}

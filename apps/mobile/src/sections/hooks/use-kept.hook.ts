@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { useRead } from '@/db/use-logbook.hook';
+import { showDate } from '@/lib/format/date.format';
+import { useToday } from '@/lib/time/use-now.hook';
+import { dotted } from '@/lib/utils/list.utils';
+import { summariseKept } from '../kept.repository';
+import { recordsOf } from '../layout';
+import type { Switchable } from '../section.types';
+
+/** What a section or part holds, in counts and dates: `412 entries kept · last 3 Jan`. */
+export function useKeptLine(item: Switchable, wording: 'entries' | 'kept') {
+  const { t } = useTranslation();
+  const today = useToday();
+  const records = recordsOf(item);
+  const kept = useRead(
+    { key: ['kept', item.key], topics: records.map(({ type }) => type) },
+    db => summariseKept(db, records)
+  );
+  if (!kept) return '';
+
+  return dotted(
+    t(`sections.${wording}`, { count: kept.count }),
+    kept.lastDay && t('sections.last', { date: showDate(kept.lastDay, today) })
+  );
+}
