@@ -1,0 +1,1 @@
+export { SectionTabs as default } from '@/sections/components/section-tabs';

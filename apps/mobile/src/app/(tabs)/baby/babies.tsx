@@ -1,0 +1,1 @@
+export { BabiesScreen as default } from '@/features/baby/screens/babies-screen';

@@ -1,0 +1,1 @@
+export { BabyScreen as default } from '@/features/baby/screens/baby-screen';

@@ -1,0 +1,1 @@
+export { SectionsScreen as default } from '@/features/settings/screens/sections-screen';

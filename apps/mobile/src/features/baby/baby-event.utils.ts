@@ -1,0 +1,61 @@
+import type { Unit } from '@logbook/core/units';
+import type { Row } from '@/db/schema/records.schema';
+import { t } from '@/i18n';
+import { showSpan } from '@/lib/format/date.format';
+import { showMeasure } from '@/lib/format/number.format';
+import { dotted, sumOf } from '@/lib/utils/list.utils';
+
+export type BabyEvent = Row<'BabyEvent'>;
+export type EventType = BabyEvent['type'];
+
+/** The field that says how much, for each kind of event. */
+export const MEASURED_BY = {
+  bottle: 'ml',
+  breast: 'durationMin',
+  pumped: 'ml',
+  spitup: 'count',
+  poop: 'count'
+} as const satisfies Record<EventType, keyof BabyEvent>;
+
+export const EVENT_TYPES = Object.keys(MEASURED_BY) as EventType[];
+export const FEED_TYPES = EVENT_TYPES.filter(
+  type => MEASURED_BY[type] !== 'count'
+);
+
+export function totalsOf(events: BabyEvent[]) {
+  const countOf = (type: EventType) =>
+    sumOf(events, event => (event.type === type ? (event.count ?? 1) : 0));
+  return {
+    feeds: events.filter(({ type }) => FEED_TYPES.includes(type)).length,
+    ml: sumOf(events, ({ ml }) => ml),
+    minutes: sumOf(events, ({ durationMin }) => durationMin),
+    spitups: countOf('spitup'),
+    poops: countOf('poop')
+  };
+}
+
+export const showMinutes = (minutes: number) => showSpan(minutes * 60_000);
+
+export function showTotals(events: BabyEvent[], unit: Unit) {
+  const { feeds, ml, minutes, spitups, poops } = totalsOf(events);
+  return dotted(
+    feeds > 0 && t('baby.feeds', { count: feeds }),
+    ml > 0 && showMeasure(ml, unit),
+    minutes > 0 && showMinutes(minutes),
+    spitups > 0 && t('baby.spitups', { count: spitups }),
+    poops > 0 && t('baby.poops', { count: poops })
+  );
+}
+
+/** `Bottle · 120 ml`, `Breast · 15 min · Left`, `Poop · × 2`. */
+export const showEvent = (
+  { type, ml, durationMin, side, count }: BabyEvent,
+  unit: Unit
+) =>
+  dotted(
+    t(`baby.types.${type}`),
+    ml !== null && showMeasure(ml, unit),
+    durationMin !== null && showMinutes(durationMin),
+    side && t(`baby.sides.${side}`),
+    count !== null && count !== 1 && t('baby.times', { count })
+  );

@@ -1,0 +1,43 @@
+import { boundsOf } from '@logbook/core/days';
+import { and, desc, eq, gte, lt, or } from 'drizzle-orm';
+import type { Db } from '@/db/connection.types';
+import { babyEventTable as events } from '@/db/schema/records.schema';
+import {
+  EVENT_TYPES,
+  type BabyEvent,
+  type EventType
+} from './baby-event.utils';
+
+export const listEvents = (db: Db, babyId: string, limit: number) =>
+  db
+    .select()
+    .from(events)
+    .where(eq(events.subjectId, babyId))
+    .orderBy(desc(events.at))
+    .limit(limit);
+
+export function eventsOfDay(db: Db, babyId: string, day: string) {
+  const { from, to } = boundsOf(day);
+  return db
+    .select()
+    .from(events)
+    .where(
+      and(eq(events.subjectId, babyId), gte(events.at, from), lt(events.at, to))
+    );
+}
+
+/** The latest event of each type, newest first. */
+export function latestEvents(db: Db, babyId: string): Promise<BabyEvent[]> {
+  const latestId = (type: EventType) =>
+    db
+      .select({ id: events.id })
+      .from(events)
+      .where(and(eq(events.subjectId, babyId), eq(events.type, type)))
+      .orderBy(desc(events.at))
+      .limit(1);
+  return db
+    .select()
+    .from(events)
+    .where(or(...EVENT_TYPES.map(type => eq(events.id, latestId(type)))))
+    .orderBy(desc(events.at));
+}

@@ -1,0 +1,16 @@
+import Baby from 'lucide-react-native/icons/baby';
+import { t } from '@/i18n';
+import type { Section } from '@/sections/section.types';
+
+export const babySection: Section = {
+  key: 'baby',
+  title: () => t('baby.title'),
+  blurb: () => t('baby.blurb'),
+  icon: Baby,
+  placement: 'tab',
+  records: [
+    { type: 'Subject', match: { kind: 'baby' } },
+    { type: 'BabyEvent', entry: { date: 'at' } }
+  ],
+  parts: []
+};

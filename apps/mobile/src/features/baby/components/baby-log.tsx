@@ -1,0 +1,113 @@
+import { dayOf } from '@logbook/core/days';
+import { router } from 'expo-router';
+import Milk from 'lucide-react-native/icons/milk';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/ui/button';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { EmptyHint } from '@/components/ui/empty-hint';
+import { ListRow } from '@/components/ui/list-row';
+import { Screen } from '@/components/ui/screen';
+import { EntrySheet } from '@/features/logs/components/entry-sheet';
+import { LogList } from '@/features/logs/components/log-list';
+import { useEntrySheet } from '@/features/logs/hooks/use-entry-sheet.hook';
+import type { Subject } from '@/features/subjects/subject.repository';
+import { showDay, showFullDay, showTime } from '@/lib/format/date.format';
+import { usePreferences } from '@/lib/storage/preferences.store';
+import { useToday } from '@/lib/time/use-now.hook';
+import { dotted } from '@/lib/utils/list.utils';
+import {
+  showEvent,
+  showTotals,
+  type BabyEvent,
+  type EventType
+} from '../baby-event.utils';
+import { chosenBabyId, useBabyLog } from '../hooks/use-baby-log.hook';
+import { BabyEventForm } from './baby-event-form';
+import { BabySummary } from './baby-summary';
+import { EVENT_ICONS, QuickButtons } from './quick-buttons';
+
+const typeOf = (entry: BabyEvent | null, variant: string) =>
+  entry?.type ?? (variant as EventType);
+
+/** One baby's summary, timeline and quick buttons. */
+export function BabyLog({
+  baby,
+  babies
+}: {
+  baby: Subject;
+  babies: Subject[];
+}) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { volumeUnit } = usePreferences();
+  const { page, summary } = useBabyLog(baby.id, today);
+  const sheet = useEntrySheet(`baby/event/${baby.id}`);
+
+  return (
+    <Screen
+      scroll={false}
+      title={baby.name}
+      subtitle={showFullDay(today)}
+      actions={
+        <IconButton
+          icon={Users}
+          label={t('baby.babies')}
+          onPress={() => router.navigate('/baby/babies')}
+        />
+      }
+      toolbar={
+        babies.length > 1 && (
+          <ChipRow scroll label={t('baby.babies')}>
+            {babies.map(({ id, name }) => (
+              <Chip
+                key={id}
+                label={name}
+                selected={id === baby.id}
+                onPress={() => chosenBabyId.set(id)}
+              />
+            ))}
+          </ChipRow>
+        )
+      }
+      footer={<QuickButtons onPress={sheet.add} />}
+    >
+      {summary && (
+        <>
+          <LogList
+            page={page}
+            header={<BabySummary {...summary} />}
+            empty={<EmptyHint icon={Milk} hint={t('baby.noEvents')} />}
+            headingOf={({ at }) => showDay(dayOf(at), today)}
+            totalOf={events => showTotals(events, volumeUnit)}
+            renderRow={event => (
+              <ListRow
+                icon={EVENT_ICONS[event.type]}
+                title={showEvent(event, volumeUnit)}
+                detail={event.note}
+                value={showTime(event.at)}
+                onPress={() => sheet.edit(event.id)}
+              />
+            )}
+          />
+          <EntrySheet
+            control={sheet}
+            type="BabyEvent"
+            title={(entry, variant) =>
+              dotted(t(`baby.types.${typeOf(entry, variant)}`), baby.name)
+            }
+          >
+            {(form, variant) => (
+              <BabyEventForm
+                {...form}
+                babyId={baby.id}
+                type={typeOf(form.entry, variant)}
+                last={summary.latest.find(({ type }) => type === variant)}
+              />
+            )}
+          </EntrySheet>
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import * as z from 'zod';
+import { useRead } from '@/db/use-logbook.hook';
+import { usePagedRead } from '@/features/logs/hooks/use-paged-read.hook';
+import { useSubjects } from '@/features/subjects/hooks/use-subjects.hook';
+import { useStored } from '@/lib/storage/stored-value';
+import { remembered } from '@/sections/remembered';
+import { eventsOfDay, latestEvents, listEvents } from '../baby.repository';
+
+const topics = ['BabyEvent'];
+
+export const chosenBabyId = remembered(
+  'baby/chosen',
+  z.string().nullable().catch(null)
+);
+
+/** The babies, and the one in view: the one chosen last, or the first if it has gone. */
+export function useBabies() {
+  const babies = useSubjects('baby');
+  const chosenId = useStored(chosenBabyId);
+  return {
+    babies,
+    baby: babies?.find(({ id }) => id === chosenId) ?? babies?.[0]
+  };
+}
+
+export function useBabyLog(babyId: string, today: string) {
+  const page = usePagedRead(
+    { key: ['baby-events', babyId], topics },
+    (db, limit) => listEvents(db, babyId, limit)
+  );
+  const summary = useRead(
+    { key: ['baby-summary', babyId, today], topics, keepPrevious: true },
+    async db => ({
+      latest: await latestEvents(db, babyId),
+      todays: await eventsOfDay(db, babyId, today)
+    })
+  );
+  return { page, summary };
+}

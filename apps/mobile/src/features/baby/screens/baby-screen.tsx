@@ -1,0 +1,35 @@
+import Baby from 'lucide-react-native/icons/baby';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/button';
+import { EmptyHint } from '@/components/ui/empty-hint';
+import { Screen } from '@/components/ui/screen';
+import { useEntrySheet } from '@/features/logs/hooks/use-entry-sheet.hook';
+import { showFullDay } from '@/lib/format/date.format';
+import { useToday } from '@/lib/time/use-now.hook';
+import { BabyLog } from '../components/baby-log';
+import { BabySheet } from '../components/baby-sheet';
+import { useBabies } from '../hooks/use-baby-log.hook';
+
+function NoBabyYet() {
+  const { t } = useTranslation();
+  const sheet = useEntrySheet('baby/first');
+  return (
+    <Screen title={t('baby.title')} subtitle={showFullDay(useToday())}>
+      <EmptyHint icon={Baby} hint={t('baby.noBabies')}>
+        <Button icon={Plus} label={t('baby.add')} onPress={sheet.add} />
+      </EmptyHint>
+      <BabySheet control={sheet} />
+    </Screen>
+  );
+}
+
+export function BabyScreen() {
+  const { babies, baby } = useBabies();
+  if (!babies) return null;
+  return baby ? (
+    <BabyLog key={baby.id} baby={baby} babies={babies} />
+  ) : (
+    <NoBabyYet />
+  );
+}

@@ -1,0 +1,9 @@
+import Library from 'lucide-react-native/icons/library';
+import { t } from '@/i18n';
+import type { SharedPage } from '@/sections/section.types';
+
+export const exerciseLibraryPage: SharedPage = {
+  route: 'exercises',
+  title: () => t('exercises.title'),
+  icon: Library
+};

@@ -1,0 +1,46 @@
+import GlassWater from 'lucide-react-native/icons/glass-water';
+import Pill from 'lucide-react-native/icons/pill';
+import Users from 'lucide-react-native/icons/users';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { t } from '@/i18n';
+import type { Part, Section } from '@/sections/section.types';
+
+export const drinksPart: Part = {
+  key: 'drinks',
+  route: 'drinks',
+  title: () => t('nutrition.drinks.title'),
+  icon: GlassWater,
+  records: [{ type: 'DrinkLog', entry: { date: 'at' } }]
+};
+
+export const supplementsPart: Part = {
+  key: 'supplements',
+  route: 'supplements',
+  title: () => t('nutrition.supplements.title'),
+  icon: Pill,
+  records: [{ type: 'SupplementLog', entry: { date: 'at' } }]
+};
+
+export const peoplePart: Part = {
+  key: 'people',
+  route: 'people',
+  title: () => t('nutrition.people.title'),
+  icon: Users,
+  records: [
+    { type: 'Subject', match: { kind: 'person' }, entry: { date: 'createdAt' } }
+  ]
+};
+
+export const nutritionSection: Section = {
+  key: 'nutrition',
+  title: () => t('nutrition.title'),
+  blurb: () => t('nutrition.blurb'),
+  icon: Utensils,
+  placement: 'tab',
+  records: [
+    { type: 'Food' },
+    { type: 'FoodLog', entry: { date: 'date' } },
+    { type: 'MealSchedule' }
+  ],
+  parts: [drinksPart, supplementsPart, peoplePart]
+};

@@ -1,0 +1,84 @@
+import { THEMES } from '@logbook/core/settings';
+import { VOLUME_UNITS, WEIGHT_UNITS } from '@logbook/core/units';
+import Constants from 'expo-constants';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, Group, RowCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Screen } from '@/components/ui/screen';
+import { Segments } from '@/components/ui/segments';
+import { Text } from '@/components/ui/text';
+import { unitName } from '@/lib/format/number.format';
+import {
+  changePreferences,
+  usePreferences
+} from '@/lib/storage/preferences.store';
+import { SectionsRow } from '../components/sections-row';
+
+const UNIT_CHOICES = [
+  { name: 'weightUnit', options: WEIGHT_UNITS },
+  { name: 'volumeUnit', options: VOLUME_UNITS }
+] as const;
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const preferences = usePreferences();
+
+  return (
+    <Screen back title={t('settings.title')}>
+      <Group title={t('settings.logbook')}>
+        <RowCard>
+          <SectionsRow />
+        </RowCard>
+      </Group>
+
+      <Group title={t('settings.appearance')}>
+        <Card className="p-3">
+          <Segments
+            hideLabel
+            label={t('settings.theme')}
+            options={THEMES}
+            nameOf={theme => t(`settings.themes.${theme}`)}
+            value={preferences.theme}
+            onChange={theme => changePreferences({ theme })}
+          />
+        </Card>
+      </Group>
+
+      <Group title={t('settings.units')}>
+        <RowCard>
+          {UNIT_CHOICES.map(({ name, options }) => (
+            <ListRow
+              key={name}
+              title={t(`settings.${name}`)}
+              control={
+                <Segments
+                  hideLabel
+                  className="min-w-32"
+                  label={t(`settings.${name}`)}
+                  options={options}
+                  nameOf={unitName}
+                  value={preferences[name]}
+                  onChange={unit => changePreferences({ [name]: unit })}
+                />
+              }
+            />
+          ))}
+        </RowCard>
+      </Group>
+
+      <View className="gap-1 px-4">
+        {[
+          t('settings.notice'),
+          t('settings.version', {
+            version: Constants.expoConfig?.version ?? ''
+          })
+        ].map(line => (
+          <Text key={line} variant="small" tone="soft" className="text-center">
+            {line}
+          </Text>
+        ))}
+      </View>
+    </Screen>
+  );
+}

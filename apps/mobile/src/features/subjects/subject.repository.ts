@@ -1,0 +1,40 @@
+import { RECORD_TYPES } from '@logbook/core/records';
+import { asc, eq } from 'drizzle-orm';
+import type { Db } from '@/db/connection.types';
+import type { Writer } from '@/db/logbook';
+import { idsWhere } from '@/db/record.repository';
+import {
+  recordTables,
+  subjectTable,
+  type Row
+} from '@/db/schema/records.schema';
+
+export type Subject = Row<'Subject'>;
+
+export const listSubjects = (db: Db, kind: Subject['kind']) =>
+  db
+    .select()
+    .from(subjectTable)
+    .where(eq(subjectTable.kind, kind))
+    .orderBy(asc(subjectTable.createdAt));
+
+/** The ids of every log of a baby or person, by type. */
+export async function logsOfSubject(db: Db, subjectId: string) {
+  const logs = [];
+  for (const type of RECORD_TYPES) {
+    const table = recordTables[type];
+    if (!('subjectId' in table)) continue;
+    logs.push({
+      type,
+      ids: await idsWhere(db, type, eq(table.subjectId, subjectId))
+    });
+  }
+  return logs;
+}
+
+export async function removeSubject(tx: Writer, subjectId: string) {
+  for (const { type, ids } of await logsOfSubject(tx.db, subjectId)) {
+    await tx.remove(type, ids);
+  }
+  await tx.remove('Subject', [subjectId]);
+}

@@ -1,0 +1,13 @@
+import Weight from 'lucide-react-native/icons/weight';
+import { t } from '@/i18n';
+import type { Section } from '@/sections/section.types';
+
+export const weightSection: Section = {
+  key: 'weight',
+  title: () => t('weight.title'),
+  blurb: () => t('weight.blurb'),
+  icon: Weight,
+  placement: 'more',
+  records: [{ type: 'WeightLog', entry: { date: 'date' } }],
+  parts: []
+};

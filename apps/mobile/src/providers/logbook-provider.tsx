@@ -1,0 +1,98 @@
+import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
+import { hide as hideSplash } from 'expo-splash-screen';
+import AppWindow from 'lucide-react-native/icons/app-window';
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyHint } from '@/components/ui/empty-hint';
+import { FailurePage } from '@/components/ui/failure-page';
+import { causeOf } from '@/components/ui/failure.utils';
+import { openConnection } from '@/db/connection';
+import { openLogbook, type Logbook } from '@/db/logbook';
+import { logbookFile } from '@/db/logbook-file.store';
+import { NewerFormatError } from '@/db/migrate';
+import { createReadCache, LogbookContext } from '@/db/use-logbook.hook';
+import { useStored } from '@/lib/storage/stored-value';
+
+type Opening =
+  | { state: 'opening' | 'waiting' }
+  | { state: 'failed'; error: unknown }
+  | { state: 'open'; logbook: Logbook; cache: QueryClient };
+
+function LogbookOf({
+  file,
+  retry,
+  children
+}: PropsWithChildren<{ file: string; retry: () => void }>) {
+  const { t } = useTranslation();
+  const [opening, setOpening] = useState<Opening>({ state: 'opening' });
+
+  useEffect(() => {
+    const opened = openConnection(file, () =>
+      setOpening({ state: 'waiting' })
+    ).then(openLogbook);
+    opened.then(
+      logbook =>
+        setOpening({ state: 'open', logbook, cache: createReadCache(logbook) }),
+      error => setOpening({ state: 'failed', error })
+    );
+    return () =>
+      void opened.then(
+        logbook => logbook.close(),
+        () => {}
+      );
+  }, [file]);
+
+  useEffect(() => {
+    if (opening.state !== 'opening') hideSplash();
+  }, [opening.state]);
+
+  switch (opening.state) {
+    case 'opening':
+      return null;
+    case 'waiting':
+      return (
+        <EmptyHint
+          icon={AppWindow}
+          title={t('common.failure.otherTab')}
+          hint={t('common.failure.otherTabHint')}
+        />
+      );
+    case 'failed': {
+      const { error } = opening;
+      const cause =
+        error instanceof NewerFormatError
+          ? t('common.failure.newer')
+          : causeOf(error);
+      return (
+        <FailurePage
+          title={t('common.failure.open')}
+          cause={cause}
+          retry={retry}
+        />
+      );
+    }
+    case 'open':
+      return (
+        <LogbookContext value={opening.logbook}>
+          <QueryClientProvider client={opening.cache}>
+            {children}
+          </QueryClientProvider>
+        </LogbookContext>
+      );
+  }
+}
+
+/** Opens the logbook in use, or says why it cannot. It never resets one. */
+export function LogbookProvider({ children }: PropsWithChildren) {
+  const file = useStored(logbookFile);
+  const [attempt, setAttempt] = useState(0);
+  return (
+    <LogbookOf
+      key={`${file}/${attempt}`}
+      file={file}
+      retry={() => setAttempt(attempt + 1)}
+    >
+      {children}
+    </LogbookOf>
+  );
+}
