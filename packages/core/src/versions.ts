@@ -1,11 +1,6 @@
 import type * as z from 'zod';
 import { ME } from './ids';
-import {
-  isRecordType,
-  recordMetaSchema,
-  recordSchemas,
-  type RecordMeta
-} from './records';
+import { recordMetaSchema, recordSchemas, type RecordMeta } from './records';
 
 /** The scope of all that is private to one account. Any other scope is a subject's id. */
 export const ACCOUNT_SCOPE = 'account';
@@ -30,20 +25,28 @@ export function scopeOf(type: string, record: AnyRecord): string {
     : ACCOUNT_SCOPE;
 }
 
-const unknownTypeSchema = recordMetaSchema.loose();
-const looseSchemas = Object.fromEntries(
-  Object.entries(recordSchemas).map(([type, schema]) => [type, schema.loose()])
-);
+type RecordSchema = z.ZodType<AnyRecord>;
+
+/** Makes a `parseRecord` whose schemas have been through `prepare`, such as a compiler. */
+export function createRecordParser(
+  prepare: (schema: RecordSchema) => RecordSchema
+) {
+  const deletion = prepare(recordMetaSchema);
+  const unknownType = prepare(recordMetaSchema.loose());
+  const known = new Map(
+    Object.entries(recordSchemas).map(([type, schema]) => [
+      type,
+      prepare(schema.loose())
+    ])
+  );
+  return (type: string, value: unknown) =>
+    (isDeletion(value) ? deletion : (known.get(type) ?? unknownType)).safeParse(
+      value
+    );
+}
 
 /** Validates a record. Unknown fields and types are kept; a deleted record is blanked. */
-export function parseRecord(
-  type: string,
-  value: unknown
-): z.ZodSafeParseResult<AnyRecord> {
-  if (isDeletion(value)) return recordMetaSchema.safeParse(value);
-  const schema = isRecordType(type) ? looseSchemas[type] : undefined;
-  return (schema ?? unknownTypeSchema).safeParse(value);
-}
+export const parseRecord = createRecordParser(schema => schema);
 
 const isDeletion = (value: unknown) =>
   (value as Partial<RecordMeta> | null | undefined)?.deleted === true;

@@ -161,3 +161,12 @@ export const endSharesOf = (db: Database, scopeId: number, memberId?: string) =>
         memberId ? eq(shares.memberId, memberId) : undefined
       )
     );
+
+export async function isMember(db: Database, scopeId: number, userId: string) {
+  const isTheirs = and(
+    eq(shares.scopeId, scopeId),
+    eq(shares.memberId, userId),
+    eq(shares.status, 'active')
+  );
+  return (await db.$count(shares, isTheirs)) > 0;
+}

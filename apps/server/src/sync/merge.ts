@@ -79,9 +79,14 @@ export function mergeScope(
     }
 
     const authorId = current ? current.authorId : firstAuthorOf(change, writer);
-    const owned = { ...record, ownerId: scope.ownerId };
+    const { ownerId } = scope;
     const hasAuthor = 'subjectId' in record;
-    const body = JSON.stringify(hasAuthor ? { ...owned, authorId } : owned);
+    const isAsSent =
+      record.ownerId === ownerId &&
+      (!hasAuthor || record.authorId === authorId);
+    const body = JSON.stringify(
+      isAsSent ? record : { ...record, ownerId, ...(hasAuthor && { authorId }) }
+    );
     if (body.length > MAX_RECORD_SIZE) {
       return [
         'invalid',
@@ -97,9 +102,7 @@ export function mergeScope(
     }
 
     rows.set(id, { id, type, updatedAt, authorId, body });
-    outcome.isAsSent &&=
-      record.ownerId === scope.ownerId &&
-      (!hasAuthor || record.authorId === authorId);
+    outcome.isAsSent &&= isAsSent;
     if (isSubject && change.scope === id) {
       outcome.isLive = !record.deleted;
       outcome.deletedAt = record.deleted ? updatedAt : undefined;

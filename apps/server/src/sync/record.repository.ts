@@ -20,11 +20,16 @@ export async function findStored(tx: Database, scopeId: number, ids: string[]) {
   return new Map<string, Stored>(rows.map(row => [row.id, row]));
 }
 
+// Left out where it cannot apply, since it costs every row a second look at the index.
+const replaceStored = sql`on conflict (scope_id, id) do update
+  set position = excluded.position, updated_at = excluded.updated_at, body = excluded.body`;
+
 /** Stores rows at the positions that follow `counter`. */
 export const storeRows = (
   tx: Database,
   { id, counter }: Scope,
-  rows: Row[]
+  rows: Row[],
+  areAllNew: boolean
 ) => {
   const values = (key: keyof Row, type: string) =>
     column(
@@ -38,8 +43,7 @@ export const storeRows = (
       ${values('id', 'uuid')}, ${values('type', 'text')}, ${values('updatedAt', 'text')},
       ${values('authorId', 'uuid')}, ${values('body', 'text')}
     ) with ordinality as page (id, type, updated_at, author_id, body, place)
-    on conflict (scope_id, id) do update
-    set position = excluded.position, updated_at = excluded.updated_at, body = excluded.body`);
+    ${areAllNew ? undefined : replaceStored}`);
 };
 
 /** Moves records to the end of a locked scope, changed by `set`, so that every device gets them again. */

@@ -4,7 +4,7 @@ import { ACCOUNT_SCOPE } from '@logbook/core/versions';
 import { inArray } from 'drizzle-orm';
 import { users } from '../auth/auth.schema';
 import type { Database } from '../db/database';
-import { endSharesOf } from '../shares/share.repository';
+import { endSharesOf, isMember } from '../shares/share.repository';
 import { refuseAll, type Change } from './change';
 import { mergeScope, type Writer } from './merge';
 import {
@@ -16,7 +16,6 @@ import {
 import {
   addAuthors,
   lockScopes,
-  reachableScopes,
   updateScope,
   type Scope
 } from './scope.repository';
@@ -39,20 +38,22 @@ export async function upload(db: Database, request: Upload) {
   };
 
   return db.transaction(async tx => {
-    await lockScopes(
+    const locked = await lockScopes(
       tx,
       groups.map(({ scope }) => scope.id)
     );
-    // Read again under the locks, so that nothing slips in after a revocation.
-    const reachable = await reachableScopes(tx, userId);
     const refused: Refusal[] = [];
 
     for (const {
       scope: { id, name },
       changes
     } of groups) {
-      const scope = reachable.get(name);
-      if (scope?.id !== id) {
+      const scope = locked.find(scope => scope.id === id);
+      // Asked again under the lock, so that nothing slips in after a revocation.
+      if (
+        !scope ||
+        (scope.ownerId !== userId && !(await isMember(tx, id, userId)))
+      ) {
         refused.push(...refuseAll(changes));
         continue;
       }
@@ -81,7 +82,7 @@ async function writeScope(
   const { rows, isLive, repeat, deletedAt } = outcome;
 
   if (rows.length) {
-    await storeRows(tx, scope, rows);
+    await storeRows(tx, scope, rows, stored.size === 0);
     await updateScope(tx, scope.id, {
       isLive,
       counter: scope.counter + rows.length

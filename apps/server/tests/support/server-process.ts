@@ -3,15 +3,15 @@ import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 
-const SOURCE = [
+const COMMAND = [
   '--import',
   'tsx',
   fileURLToPath(new URL('../../src/cli.ts', import.meta.url))
 ];
 
 /** Runs the real command. `ended` gives its exit code and all that it printed. */
-export function runCommand(args, env, entry = SOURCE) {
-  const child = spawn(process.execPath, [...entry, ...args], {
+export function runCommand(args: string[], env: NodeJS.ProcessEnv) {
+  const child = spawn(process.execPath, [...COMMAND, ...args], {
     env: { PATH: process.env.PATH, PORT: '0', ...env }
   });
   let output = '';
@@ -25,9 +25,9 @@ export function runCommand(args, env, entry = SOURCE) {
   return { child, ended };
 }
 
-export async function startProcess(env, entry) {
-  const { child, ended } = runCommand([], env, entry);
-  const url = await new Promise((resolve, reject) => {
+export async function startProcess(env: NodeJS.ProcessEnv) {
+  const { child, ended } = runCommand([], env);
+  const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', chunk => {
       const address = /running at (\S+)/.exec(chunk)?.[1];
       if (address) resolve(address);
@@ -37,7 +37,7 @@ export async function startProcess(env, entry) {
   return {
     url,
     pid: child.pid,
-    stop(signal = 'SIGTERM') {
+    stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
       return ended;
     }
