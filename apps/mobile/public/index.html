@@ -16,6 +16,7 @@
       }
       body {
         overflow: hidden;
+        text-rendering: geometricPrecision;
       }
       #root {
         display: flex;

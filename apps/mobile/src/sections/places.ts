@@ -51,3 +51,6 @@ export function homePlace(registry: Registry, layout: SectionLayout) {
   const [first] = visibleTabs(registry, layout);
   return first ? placeOf(registry, layout, first) : `/${MORE_KEY}`;
 }
+
+export const homeKey = (registry: Registry, layout: SectionLayout) =>
+  visibleTabs(registry, layout)[0]?.key ?? MORE_KEY;

@@ -20,10 +20,11 @@ const hiddenSince = (key: string) =>
 
 /**
  * Parks the running work of all that is hidden, and notes since when it has been.
- * The layout is written first and this follows from it, so running it again at
- * start-up completes a switch that a kill cut short.
+ * The layout is written first and this follows from it, so running it at start-up
+ * completes a switch that a kill cut short. Work is paused as of its switch, but
+ * not before `ranUntil`: a switch made on another device arrives late.
  */
-export function settleHidden(registry: Registry) {
+export function settleHidden(registry: Registry, ranUntil = 0) {
   const layout = readLayout(registry);
   const now = Date.now();
   const switchedAt = ({ key }: Switchable) => {
@@ -34,9 +35,11 @@ export function settleHidden(registry: Registry) {
   for (const item of registry.flatMap(switchablesOf)) {
     const hiders = hidersOf(registry, layout, item.key);
     if (!hiders.length) continue;
-    const since = hiddenSince(item.key);
-    if (since.get() === null) since.set(Math.min(...hiders.map(switchedAt)));
-    for (const { clock } of item.running ?? []) clock.pause(since.get() ?? now);
+    const noted = hiddenSince(item.key);
+    const since = noted.get() ?? Math.min(...hiders.map(switchedAt));
+    if (noted.get() === null) noted.set(since);
+    for (const { clock } of item.running ?? [])
+      clock.pause(Math.max(since, ranUntil));
   }
 }
 

@@ -72,6 +72,8 @@ interface Props extends PropsWithChildren, Partial<HeaderProps> {
   footer?: ReactNode;
   /** False when the child is a list that scrolls by itself. */
   scroll?: boolean;
+  /** False when the screen has a better place for the snackbar, and shows it there. */
+  snackbar?: boolean;
 }
 
 /** The frame of every screen: safe areas, header, scrolling, keyboard, footer and snackbar. */
@@ -80,6 +82,7 @@ export function Screen({
   toolbar,
   footer,
   scroll = true,
+  snackbar = true,
   children,
   ...header
 }: Props) {
@@ -123,7 +126,7 @@ export function Screen({
           ) : (
             <View className={classes(COLUMN, 'flex-1')}>{children}</View>
           )}
-          {isFocused && <Snackbar />}
+          {isFocused && snackbar && <Snackbar className="inset-x-4 bottom-2" />}
         </View>
         {!!footer && (
           <View className={classes(COLUMN, 'gap-2 px-4 py-3')}>{footer}</View>

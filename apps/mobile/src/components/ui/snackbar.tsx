@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
+import { classes } from '@/lib/utils/classes.utils';
 import { Button } from './button';
 import { clearNotice, useNotice } from './snackbar.store';
 import { Text } from './text';
 
-export function Snackbar() {
+/** The current notice. `className` places it within its parent. */
+export function Snackbar({ className }: { className: string }) {
   const { notice } = useNotice();
   const action = notice?.action;
 
@@ -20,7 +22,7 @@ export function Snackbar() {
       role="status"
       aria-live="polite"
       pointerEvents="box-none"
-      className="absolute inset-x-4 bottom-2 items-center"
+      className={classes('absolute items-center', className)}
     >
       {notice && (
         <View

@@ -10,8 +10,8 @@ import type { Switchable } from '../section.types';
 import { SwitchedOffPage } from './switched-off-page';
 
 interface Props extends PropsWithChildren {
-  /** The switches that hide what is behind the gate. */
-  hiders: Switchable[];
+  /** The section or part that is off, if what is behind the gate is hidden. */
+  hider: Switchable | undefined;
   /** Takes this route out of view and off the back stack. */
   leave: () => void;
 }
@@ -20,7 +20,7 @@ interface Props extends PropsWithChildren {
  * Mounts its children only while they are visible and once they have been opened.
  * A link finds the switched-off page in their place, and Back never stops here.
  */
-export function Gate({ hiders: [hider, ...others], leave, children }: Props) {
+export function Gate({ hider, leave, children }: Props) {
   const isFocused = useIsFocused();
   const hidden = hider !== undefined;
   const [opened, setOpened] = useState(false);
@@ -44,7 +44,5 @@ export function Gate({ hiders: [hider, ...others], leave, children }: Props) {
   }, [hidden, isFocused]);
 
   if (!hidden) return opened ? children : null;
-  return isFocused ? (
-    <SwitchedOffPage hiders={[hider, ...others]} onLeave={leave} />
-  ) : null;
+  return isFocused ? <SwitchedOffPage item={hider} onLeave={leave} /> : null;
 }

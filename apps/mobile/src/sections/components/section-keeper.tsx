@@ -6,6 +6,7 @@ import { useLogbook } from '@/db/use-logbook.hook';
 import { t } from '@/i18n';
 import { useSections } from '../hooks/use-sections.hook';
 import { isVisible, switchablesOf } from '../layout';
+import { storedLayout } from '../layout.store';
 import { rememberPlace } from '../places';
 import type { Switchable } from '../section.types';
 import { settleHidden, takeArrivals } from '../switching';
@@ -28,6 +29,10 @@ export function SectionKeeper() {
 
   useEffect(() => {
     settleHidden(registry);
+    return storedLayout.subscribe(() => settleHidden(registry, Date.now()));
+  }, [registry]);
+
+  useEffect(() => {
     takeArrivals(registry, db).then(announceArrivals, reportFailure);
   }, [registry, layout, db]);
 

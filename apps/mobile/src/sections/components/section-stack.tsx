@@ -1,20 +1,22 @@
 import { TabActions, useNavigation, useRoute } from '@react-navigation/native';
-import { Stack, usePathname } from 'expo-router';
+import { Stack } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 import { useCloseScreen } from '@/lib/platform/use-close-screen.hook';
-import { useRegistry, useSections } from '../hooks/use-sections.hook';
-import { hidersOf, visibleTabs } from '../layout';
-import { MORE_KEY, partAt } from '../places';
+import {
+  useIsVisible,
+  useRegistry,
+  useSections
+} from '../hooks/use-sections.hook';
+import { isOn } from '../layout';
+import { readLayout } from '../layout.store';
+import { homeKey, partAt } from '../places';
 import type { Part, Section } from '../section.types';
 import { Gate } from './gate';
 
 function PartGate({ part, children }: PropsWithChildren<{ part: Part }>) {
-  const { registry, layout } = useSections();
+  const hider = useIsVisible(part) ? undefined : part;
   return (
-    <Gate
-      hiders={hidersOf(registry, layout, part.key)}
-      leave={useCloseScreen()}
-    >
+    <Gate hider={hider} leave={useCloseScreen()}>
       {children}
     </Gate>
   );
@@ -24,27 +26,19 @@ function SectionGate({
   section,
   children
 }: PropsWithChildren<{ section: Section }>) {
-  const { registry, layout } = useSections();
+  const registry = useRegistry();
   const tabs = useNavigation();
-  // A link into a hidden part of a hidden section needs both switched on.
-  const [, key, ...rest] = usePathname().split('/');
-  const part =
-    key === section.key ? partAt(section, rest.join('/')) : undefined;
-  const own = hidersOf(registry, layout, section.key);
+  const hider = useIsVisible(section) ? undefined : section;
 
   function leave() {
     const state = tabs.getState();
     if (state?.routes[state.index]?.name !== section.key) return;
-    const [first] = visibleTabs(registry, layout);
     // Unlike navigating, jumping leaves a screen above the tabs where it is.
-    tabs.dispatch(TabActions.jumpTo(first?.key ?? MORE_KEY));
+    tabs.dispatch(TabActions.jumpTo(homeKey(registry, readLayout(registry))));
   }
 
   return (
-    <Gate
-      hiders={own.length && part ? hidersOf(registry, layout, part.key) : own}
-      leave={leave}
-    >
+    <Gate hider={hider} leave={leave}>
       {children}
     </Gate>
   );
@@ -73,16 +67,15 @@ export function SectionStack() {
 export function SharedPageStack() {
   const { name } = useRoute();
   const { registry, layout } = useSections();
-  const hidersByUser = registry
-    .filter(({ pages }) => pages?.some(page => page.route === name))
-    .map(({ key }) => hidersOf(registry, layout, key));
-  const allHidden = hidersByUser.every(hiders => hiders.length > 0);
+  const users = registry.filter(({ pages }) =>
+    pages?.some(page => page.route === name)
+  );
+  const hider = users.some(({ key }) => isOn(layout, key))
+    ? undefined
+    : users[0];
 
   return (
-    <Gate
-      hiders={(allHidden && hidersByUser[0]) || []}
-      leave={useCloseScreen()}
-    >
+    <Gate hider={hider} leave={useCloseScreen()}>
       <Stack screenOptions={{ headerShown: false }} />
     </Gate>
   );

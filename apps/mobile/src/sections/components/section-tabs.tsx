@@ -8,8 +8,7 @@ import {
   useRegistry,
   useSections
 } from '../hooks/use-sections.hook';
-import { visibleTabs } from '../layout';
-import { MORE_KEY } from '../places';
+import { homeKey } from '../places';
 import { TabStrip } from './tab-strip';
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
@@ -42,14 +41,14 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
  */
 export function SectionTabs() {
   const { registry, layout } = useSections();
-  const homeKey = visibleTabs(registry, layout)[0]?.key ?? MORE_KEY;
+  const home = homeKey(registry, layout);
 
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
       tabBar={props => <TabBar {...props} />}
     >
-      <Tabs.Screen key={homeKey} name={homeKey} />
+      <Tabs.Screen name={home} />
     </Tabs>
   );
 }

@@ -9,15 +9,13 @@ import { useSwitch } from '../hooks/use-switch.hook';
 import type { Switchable } from '../section.types';
 
 interface Props {
-  /** What is off: the first is named, and all are switched on. */
-  hiders: [Switchable, ...Switchable[]];
+  item: Switchable;
   onLeave: () => void;
 }
 
-export function SwitchedOffPage({ hiders, onLeave }: Props) {
+export function SwitchedOffPage({ item, onLeave }: Props) {
   const { t } = useTranslation();
   const flip = useSwitch();
-  const [item] = hiders;
   const kept = useKeptLine(item, 'kept');
 
   return (
@@ -35,7 +33,7 @@ export function SwitchedOffPage({ hiders, onLeave }: Props) {
         <View className="w-full max-w-64 gap-1 pt-2">
           <Button
             label={t('sections.switchOn')}
-            onPress={() => hiders.forEach(hider => flip(hider, true))}
+            onPress={() => flip(item, true)}
           />
           <Button look="bare" label={t('sections.notNow')} onPress={onLeave} />
         </View>

@@ -1,5 +1,6 @@
 import { router, type Href } from 'expo-router';
 import { createContext, use, useSyncExternalStore } from 'react';
+import { Platform } from 'react-native';
 import { useStored } from '@/lib/storage/stored-value';
 import { completeLayout, isVisible } from '../layout';
 import { readLayout, storedLayout } from '../layout.store';
@@ -32,6 +33,8 @@ export function openSection(registry: Registry, section?: Section) {
   const path = section
     ? placeOf(registry, layout, section)
     : homePlace(registry, layout);
-  // The anchor puts the section's first screen under a deeper one.
-  router.navigate(path as Href, { withAnchor: path.lastIndexOf('/') > 0 });
+  // The anchor puts the section's first screen under a deeper one, for the swipe
+  // and the back key. In a browser it would only litter the address.
+  const withAnchor = Platform.OS !== 'web' && path.lastIndexOf('/') > 0;
+  router.navigate(path as Href, { withAnchor });
 }

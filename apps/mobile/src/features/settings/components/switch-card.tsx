@@ -27,7 +27,7 @@ function SwitchRow({ item, on, sectionOn }: RowProps) {
     <View
       className={classes(
         'flex-row items-center gap-3 px-3',
-        isPart ? 'py-1' : 'py-3'
+        isPart ? 'py-0.5' : 'py-2'
       )}
     >
       {isPart ? (

@@ -24,7 +24,7 @@ export function TabOrderRow({ section, ...place }: Props) {
           aria-hidden
           tabIndex={-1}
           testID={`drag-${section.key}`}
-          className="h-14 w-12 items-center justify-center web:cursor-grab"
+          className="h-14 w-12 items-center justify-center web:cursor-grab web:touch-none"
           onPressIn={() => {
             buzz('tick');
             drag();

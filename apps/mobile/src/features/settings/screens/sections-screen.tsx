@@ -1,22 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { Button } from '@/components/ui/button';
 import { Group } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
 import { notify } from '@/components/ui/snackbar.store';
 import { Text } from '@/components/ui/text';
-import { TabStrip } from '@/sections/components/tab-strip';
 import { useSections } from '@/sections/hooks/use-sections.hook';
 import { isOn, visibleTabs } from '@/sections/layout';
 import { adoptLayout, moveTab } from '@/sections/switching';
 import { SwitchCard } from '../components/switch-card';
+import { TabBarPreview } from '../components/tab-bar-preview';
 import { TabOrderRow } from '../components/tab-order-row';
 
 export function SectionsScreen() {
   const { t } = useTranslation();
   const { registry, layout } = useSections();
   const tabs = visibleTabs(registry, layout);
+  // A pan in any direction would swallow the swipe that goes back.
+  const verticalPan = Gesture.Pan().activeOffsetY([-4, 4]);
   const move = (from: number, to: number) => moveTab(registry, from, to);
 
   function reset() {
@@ -59,20 +62,16 @@ export function SectionsScreen() {
       actions={
         <Button look="bare" label={t('sections.reset')} onPress={reset} />
       }
-      footer={
-        <Group title={t('sections.preview')}>
-          <View className="-mx-3 overflow-hidden rounded-lg border border-hairline bg-surface">
-            <TabStrip />
-          </View>
-        </Group>
-      }
+      snackbar={false}
+      footer={<TabBarPreview />}
     >
       <ReorderableList
         data={tabs}
+        panGesture={verticalPan}
         keyExtractor={({ key }) => key}
         onReorder={({ from, to }) => move(from, to)}
         ListHeaderComponent={switches}
-        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 64 }}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
         renderItem={({ item, index }) => (
           <TabOrderRow
             section={item}
