@@ -1,0 +1,25 @@
+const PLATFORMS = ['ios', 'android'];
+
+// Packages that are published untranspiled or as ES modules only.
+const TRANSPILED =
+  '.*react-native|expo|@expo|@react-navigation|standard-navigation|nativewind|@gorhom|@shopify|victory-native|d3-|internmap';
+
+module.exports = {
+  testTimeout: 180_000,
+  projects: PLATFORMS.map(platform => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/tests/native/*.test.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/tests/native/support/setup.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED})`],
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/tests/native/support/no-styles.ts',
+      // Its CommonJS build makes worklets capture all of React Native; Metro uses the source.
+      '^@gorhom/bottom-sheet$':
+        '<rootDir>/../../node_modules/@gorhom/bottom-sheet/src',
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js'
+    }
+  }))
+};

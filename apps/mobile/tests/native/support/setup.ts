@@ -1,0 +1,40 @@
+import { afterEach, jest } from '@jest/globals';
+import 'react-native-gesture-handler/jestSetup';
+import { mmkvContents } from '../../support/mmkv';
+import { phone } from './phone';
+
+// Only native code is replaced. SQLite is real, under the app's own connection module.
+jest.mock('expo-sqlite', () => jest.requireActual('./phone'));
+jest.mock('react-native-mmkv', () => jest.requireActual('../../support/mmkv'));
+jest.mock('expo-localization', () =>
+  jest.requireActual('../../support/localization')
+);
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('react-native-worklets', () =>
+  jest.requireActual('react-native-worklets/lib/module/mock')
+);
+// The router's test library swaps in this mock, which the real bottom sheet cannot run on.
+jest.mock('react-native-reanimated/mock', () => {
+  const real = jest.requireActual('react-native-reanimated');
+  return { ...real, __esModule: true, default: { ...real.default } };
+});
+jest.mock('expo-font', () => ({
+  useFonts: () => [true, null],
+  isLoaded: () => true
+}));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const size = height => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout'
+    ),
+    measureParentSize: size(800),
+    measureFirstChildLayout: size(800),
+    measureItemLayout: size(64)
+  };
+});
+
+afterEach(() => {
+  mmkvContents.clear();
+  phone.reset();
+});
