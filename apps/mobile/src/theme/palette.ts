@@ -17,6 +17,12 @@ const light = {
   caution: '#9B5D00',
   alarm: '#C41535',
   calm: '#006FBD',
+  /** The fills of moods 1 to 5, under `ink`. */
+  mood1: '#F4A3AE',
+  mood2: '#F9C79A',
+  mood3: '#F1E3A4',
+  mood4: '#BFE3AE',
+  mood5: '#7CCDA8',
   veil: '#1A151299'
 };
 
@@ -36,6 +42,11 @@ const dark: typeof light = {
   caution: '#F5A623',
   alarm: '#F65170',
   calm: '#4DB8FF',
+  mood1: '#8E2B3E',
+  mood2: '#87491A',
+  mood3: '#625920',
+  mood4: '#3C642D',
+  mood5: '#0B6E55',
   veil: '#000000B3'
 };
 

@@ -23,6 +23,9 @@ export function showDay(day: string, today: string) {
 /** `Wednesday 6 January`, above a tab's title. */
 export const showFullDay = (day: string) => format(startOf(day), 'EEEE d MMMM');
 
+/** `January 2027`. */
+export const showMonth = (day: string) => format(startOf(day), 'MMMM yyyy');
+
 export const showTime = (instant: string) =>
   format(new Date(instant), USES_24_HOURS ? 'HH:mm' : 'h:mm a');
 

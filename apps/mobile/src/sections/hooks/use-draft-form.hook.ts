@@ -8,10 +8,10 @@ import { remembered, type MemoryKey } from '../remembered';
 const draftSchema = z.record(z.string(), z.unknown()).nullable().catch(null);
 
 /** The fields of a form that the user has changed and not yet saved. */
-const draftAt = (key: MemoryKey) => remembered(key, draftSchema);
+export const draftAt = (key: MemoryKey) => remembered(key, draftSchema);
 
 interface Options<Values, Parsed> {
-  /** Names this draft, and must not change while the form is mounted. */
+  /** Names this draft. With another key, the form turns to that key's draft. */
   key: MemoryKey;
   /** What the fields hold until they are changed, as JSON values. */
   initial: Values;
@@ -38,6 +38,14 @@ export function useDraftForm<Values extends object, Parsed>({
   // Shown while the form slides away, after its draft has gone.
   const [savedValues, setSavedValues] = useState<Values | null>(null);
   const isSaving = useRef(false);
+
+  const [shownKey, setShownKey] = useState(key);
+  if (key !== shownKey) {
+    setShownKey(key);
+    setResumed(draft !== null);
+    setSubmitted(false);
+    setFailure(null);
+  }
 
   const values = savedValues ?? { ...initial, ...draft };
   const issues =
