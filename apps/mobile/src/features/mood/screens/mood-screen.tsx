@@ -1,7 +1,60 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/button';
+import { Group, RowCard } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
+import { useRead } from '@/db/use-logbook.hook';
+import { showFullDay } from '@/lib/format/date.format';
+import { useToday } from '@/lib/time/use-now.hook';
+import { MoodRow } from '../components/mood-row';
+import { TodayCard } from '../components/today-card';
+import { openMoodEntry } from '../hooks/use-mood-form.hook';
+import { useTags } from '../hooks/use-tags.hook';
+import { NO_FILTER } from '../mood-filter';
+import { listEntries } from '../mood.repository';
+
+const LATEST = 4;
 
 export function MoodScreen() {
   const { t } = useTranslation();
-  return <Screen title={t('mood.title')} />;
+  const today = useToday();
+  const tagSet = useTags();
+  const latest = useRead(
+    { key: ['mood-latest', today], topics: ['MoodEntry'], keepPrevious: true },
+    db => listEntries(db, { ...NO_FILTER, to: today }, LATEST)
+  );
+  const todays = latest?.find(({ date }) => date === today);
+  const earlier = latest?.filter(entry => entry !== todays) ?? [];
+
+  return (
+    <Screen
+      title={t('mood.title')}
+      subtitle={showFullDay(today)}
+      footer={
+        latest && (
+          <Button
+            icon={todays ? Pencil : Plus}
+            label={t(todays ? 'mood.editToday' : 'mood.add')}
+            onPress={() => openMoodEntry(today)}
+          />
+        )
+      }
+    >
+      {latest && tagSet && (
+        <>
+          <TodayCard entry={todays} tagSet={tagSet} />
+          {earlier.length > 0 && (
+            <Group title={t('mood.recent')}>
+              <RowCard>
+                {earlier.map(entry => (
+                  <MoodRow key={entry.id} {...{ entry, tagSet, today }} />
+                ))}
+              </RowCard>
+            </Group>
+          )}
+        </>
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,1 @@
+export { MoodEntryScreen as default } from '@/features/mood/screens/mood-entry-screen';

@@ -1,0 +1,26 @@
+import Annoyed from 'lucide-react-native/icons/annoyed';
+import Frown from 'lucide-react-native/icons/frown';
+import Laugh from 'lucide-react-native/icons/laugh';
+import Meh from 'lucide-react-native/icons/meh';
+import Smile from 'lucide-react-native/icons/smile';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { usePalette } from '@/theme/use-palette.hook';
+import { moodColour, type Score } from '../mood.utils';
+
+const FACES = { 1: Frown, 2: Annoyed, 3: Meh, 4: Smile, 5: Laugh };
+
+export const faceOf = (mood: number) => FACES[mood as Score];
+
+/** A mood's face on its colour. */
+export function MoodFace({ mood, size = 40 }: { mood: number; size?: number }) {
+  const backgroundColor = usePalette()[moodColour(mood)];
+  return (
+    <View
+      className="items-center justify-center rounded-full"
+      style={{ backgroundColor, width: size, height: size }}
+    >
+      <Icon as={faceOf(mood)} size={size * 0.6} />
+    </View>
+  );
+}

@@ -1,0 +1,74 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/button';
+import { Group } from '@/components/ui/card';
+import { DayField } from '@/components/ui/date-field';
+import { Screen } from '@/components/ui/screen';
+import { TextField } from '@/components/ui/text-field';
+import { showDay } from '@/lib/format/date.format';
+import { useToday } from '@/lib/time/use-now.hook';
+import { SaveBar } from '@/sections/components/save-bar';
+import { ScorePicker } from '../components/score-picker';
+import { TagChips } from '../components/tag-chips';
+import {
+  useEntryDate,
+  useMoodDay,
+  useMoodForm,
+  type MoodDay
+} from '../hooks/use-mood-form.hook';
+import { useTags } from '../hooks/use-tags.hook';
+import type { TagSet } from '../tag.utils';
+
+function MoodEditor({ day, tagSet }: { day: MoodDay; tagSet: TagSet }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { form, changeDate, remove } = useMoodForm(day);
+  const onEntry = [...(day.entry?.tagIds ?? []), ...form.values.tagIds];
+  const tags = tagSet.tags.filter(
+    ({ id, hidden }) => !hidden || onEntry.includes(id)
+  );
+
+  return (
+    <Screen
+      back
+      title={t(day.entry ? 'mood.edit' : 'mood.add')}
+      subtitle={showDay(day.date, today)}
+      actions={
+        day.entry && (
+          <IconButton
+            icon={Trash}
+            tone="alarm"
+            label={t('common.delete')}
+            onPress={remove}
+          />
+        )
+      }
+      footer={<SaveBar form={form} />}
+    >
+      <DayField
+        label={t('common.date')}
+        {...form.bind('date')}
+        onChange={changeDate}
+      />
+      <Group title={t('mood.mood')}>
+        <ScorePicker scale="mood" {...form.bind('mood')} />
+      </Group>
+      <Group title={t('mood.energyOptional')}>
+        <ScorePicker optional scale="energy" {...form.bind('energy')} />
+      </Group>
+      <TextField multiline label={t('common.note')} {...form.bind('note')} />
+      <Group title={t('mood.tags.title')}>
+        <View className="gap-4">
+          <TagChips tagSet={{ ...tagSet, tags }} {...form.bind('tagIds')} />
+        </View>
+      </Group>
+    </Screen>
+  );
+}
+
+export function MoodEntryScreen() {
+  const day = useMoodDay(useEntryDate());
+  const tagSet = useTags();
+  return day && tagSet ? <MoodEditor day={day} tagSet={tagSet} /> : null;
+}

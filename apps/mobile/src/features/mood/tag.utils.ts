@@ -1,0 +1,52 @@
+import type { RecordMeta } from '@logbook/core/records';
+import type { Row } from '@/db/schema/records.schema';
+import { t } from '@/i18n';
+import { groupBy } from '@/lib/utils/list.utils';
+import { standardGroups, standardTags } from './standard-tags';
+
+type Stamps = Exclude<keyof RecordMeta, 'id'>;
+export type Tag = Omit<Row<'Tag'>, Stamps>;
+export type TagGroup = Omit<Row<'TagGroup'>, Stamps>;
+
+/** A stored record takes the place of the standard one with its id. */
+const overlay = <Item extends { id: string }>(
+  standard: Item[],
+  stored: Item[]
+) => [
+  ...new Map([...standard, ...stored].map(item => [item.id, item])).values()
+];
+
+/** Every tag and group, standard and stored. A tag whose group is unknown has none. */
+export function arrangeTags(storedTags: Tag[], storedGroups: TagGroup[]) {
+  const groups = overlay(standardGroups(), storedGroups).sort(
+    (a, b) => a.order - b.order
+  );
+  const groupIds = new Set<string | null>(groups.map(({ id }) => id));
+  const tags = overlay<Tag>(standardTags(), storedTags).map(tag =>
+    groupIds.has(tag.groupId) ? tag : { ...tag, groupId: null }
+  );
+  return { groups, tags };
+}
+
+export type TagSet = ReturnType<typeof arrangeTags>;
+
+/** Each group with its tags, and then the ungrouped tags if there are any. */
+export function shelvesOf({ groups, tags }: TagSet) {
+  const byGroup = groupBy(tags, tag => tag.groupId);
+  const ungrouped = { id: null, name: t('mood.tags.ungrouped') };
+  return [...groups, ...(byGroup.has(null) ? [ungrouped] : [])].map(
+    ({ id, name }) => ({ id, name, tags: byGroup.get(id) ?? [] })
+  );
+}
+
+/** The tags that these ids name. An unknown id names none. */
+export const tagsAmong = ({ tags }: TagSet, ids: string[]) =>
+  tags.filter(({ id }) => ids.includes(id));
+
+export const showTags = (tagSet: TagSet, ids: string[]) =>
+  tagsAmong(tagSet, ids)
+    .map(({ name }) => name)
+    .join(', ');
+
+export const isStandardGroup = (id: string) =>
+  standardGroups().some(group => group.id === id);

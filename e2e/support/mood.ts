@@ -1,0 +1,25 @@
+import { expect } from './app';
+
+export const score = (app, scale, value) =>
+  app.page
+    .getByRole('radiogroup', { name: scale, exact: true })
+    .getByRole('radio', { name: String(value) });
+
+export const tagChip = (app, name) =>
+  app.page.getByRole('checkbox', { name, exact: true });
+
+/** From Mood's first screen or the journal. The date is today unless given. */
+export async function addMood(app, mood, { date, energy, tags, note } = {}) {
+  await app.row(/^(Add mood|Edit today’s mood)$/).click();
+  if (date) {
+    await app.fill({ Date: date });
+    await expect(app.page).toHaveURL(new RegExp(`${date}$`));
+    await expect(app.heading('Add mood')).toBeVisible();
+  }
+  await score(app, 'Mood', mood).click();
+  if (energy) await score(app, 'Energy', energy).click();
+  if (note) await app.fill({ Note: note });
+  for (const name of tags ?? []) await tagChip(app, name).click();
+  await app.press('Save');
+  await expect(app.button('Save')).toBeHidden();
+}
