@@ -1,1 +1,35 @@
-export const exercises = { title: 'Exercise library' } as const;
+export const exercises = {
+  title: 'Exercise library',
+  search: 'Search exercises',
+  add: 'New exercise',
+  edit: 'Edit exercise',
+  choose: 'Add exercise',
+  all: 'All',
+  own: 'My own',
+  ownOne: 'Your own',
+  unknown: 'Unknown exercise',
+  noMatch: 'No exercise matches. Add it as your own.',
+  noOwn: 'Add an exercise that the templates lack.',
+  deleted: 'Exercise deleted. Your history keeps its name.',
+  template: 'Templates cannot be changed. Make a copy to edit it.',
+  copy: 'Make a copy',
+  copyName: '{{name}} (copy)',
+  muscleGroup: 'Muscle group',
+  muscles: {
+    chest: 'Chest',
+    back: 'Back',
+    shoulders: 'Shoulders',
+    biceps: 'Biceps',
+    triceps: 'Triceps',
+    forearms: 'Forearms',
+    core: 'Core',
+    quads: 'Quads',
+    hamstrings: 'Hamstrings',
+    glutes: 'Glutes',
+    calves: 'Calves',
+    fullBody: 'Full body',
+    cardio: 'Cardio'
+  },
+  kind: 'Kind',
+  kinds: { reps: 'Reps', timed: 'Timed' }
+} as const;
