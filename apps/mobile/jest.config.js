@@ -5,6 +5,7 @@ const TRANSPILED =
   '.*react-native|expo|@expo|@react-navigation|standard-navigation|nativewind|@gorhom|@shopify|victory-native|d3-|internmap';
 
 module.exports = {
+  globalSetup: './tests/native/support/compile-styles.js',
   testTimeout: 180_000,
   projects: PLATFORMS.map(platform => ({
     displayName: platform,
@@ -13,7 +14,7 @@ module.exports = {
     setupFilesAfterEnv: ['<rootDir>/tests/native/support/setup.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED})`],
     moduleNameMapper: {
-      '\\.css$': '<rootDir>/tests/native/support/no-styles.ts',
+      '\\.css$': '<rootDir>/tests/native/support/styles.ts',
       // Its CommonJS build makes worklets capture all of React Native; Metro uses the source.
       '^@gorhom/bottom-sheet$':
         '<rootDir>/../../node_modules/@gorhom/bottom-sheet/src',

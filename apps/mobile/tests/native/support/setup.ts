@@ -1,4 +1,4 @@
-import { afterEach, jest } from '@jest/globals';
+import { afterEach, expect, jest } from '@jest/globals';
 import 'react-native-gesture-handler/jestSetup';
 import { mmkvContents } from '../../support/mmkv';
 import { phone } from './phone';
@@ -34,7 +34,19 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// React's errors and NativeWind's warnings of a remount are faults.
+const complaints = [];
+for (const level of ['error', 'warn', 'log']) {
+  jest.spyOn(console, level).mockImplementation((...parts) => {
+    const text = parts.join(' ');
+    // A test renderer has no native views for the sheet to find.
+    if (!text.includes('scrollable node handle'))
+      complaints.push(text.slice(0, 600));
+  });
+}
+
 afterEach(() => {
   mmkvContents.clear();
   phone.reset();
+  expect(complaints.splice(0)).toEqual([]);
 });
