@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
+import { env } from 'node:process';
 
 const COMMANDS = [
   'chromium',
@@ -9,12 +10,8 @@ const COMMANDS = [
 ];
 
 function usualPlaces() {
-  const { PROGRAMFILES, LOCALAPPDATA } = process.env;
-  const windowsFolders = [
-    PROGRAMFILES,
-    process.env['PROGRAMFILES(X86)'],
-    LOCALAPPDATA
-  ];
+  const { PROGRAMFILES, LOCALAPPDATA } = env;
+  const windowsFolders = [PROGRAMFILES, env['PROGRAMFILES(X86)'], LOCALAPPDATA];
   return [
     '/Applications/Chromium.app/Contents/MacOS/Chromium',
     '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
@@ -32,7 +29,7 @@ function usualPlaces() {
  * @returns {string | undefined}
  */
 export function findBrowser() {
-  const { CHROME_PATH, PATH = '' } = process.env;
+  const { CHROME_PATH, PATH = '' } = env;
   if (CHROME_PATH) {
     if (existsSync(CHROME_PATH)) return CHROME_PATH;
     throw new Error(`CHROME_PATH names ${CHROME_PATH}, which does not exist.`);

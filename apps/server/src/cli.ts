@@ -16,7 +16,10 @@ program
   .action(async () => {
     const { startServer } = await import('./server');
     const { url, stop } = await startServer(readConfig(process.env));
-    for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stop);
+    // Under npm one Ctrl-C arrives twice, and the second must not cut the stop short.
+    let stopping: Promise<void> | undefined;
+    for (const signal of ['SIGINT', 'SIGTERM'])
+      process.on(signal, () => (stopping ??= stop()));
     console.log(`Workout Nutrition Log is running at ${url}`);
   });
 

@@ -233,6 +233,7 @@ onEachDatabase(server => {
   });
 
   test.each([
+    ['a JSON array', `[\n${jsonLine()}]`, /one JSON product a line/],
     ['an empty file', '', /not an Open Food Facts export/],
     [
       'a web page',

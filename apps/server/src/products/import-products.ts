@@ -14,6 +14,7 @@ const BATCH_ROWS = 5000;
 const BATCH_CHARACTERS = 8_000_000;
 const LINES_BEFORE_HEADER = 20;
 const BLANK = /^[\s,;]*$/;
+const JSON_ARRAY = /^\s*\[\s*(\{|$)/;
 const NOT_AN_EXPORT =
   'it is not an Open Food Facts export: expected UTF-8 text with one JSON product a line, or with the columns "code" and "product_name"';
 
@@ -66,6 +67,7 @@ async function* readBatches(path: string, report: ImportReport) {
     for (const text of lines) {
       if (BLANK.test(text)) continue;
       const line = text.replace(/^\ufeff/, '');
+      if (!readLine && JSON_ARRAY.test(line)) throw new Error(NOT_AN_EXPORT);
       if (!readLine && line.trimStart().startsWith('{'))
         readLine = readJsonLine;
       if (!readLine) {

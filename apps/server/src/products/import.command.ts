@@ -1,4 +1,4 @@
-import { access } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import type { Config } from '../config';
 import { openDatabase } from '../db/database';
@@ -12,7 +12,7 @@ export async function runImport(config: Config, file: string) {
   // npm runs a script in the package's root, wherever the command was typed.
   const isNpmScript = process.env.npm_lifecycle_event === 'import-products';
   const path = resolve((isNpmScript && process.env.INIT_CWD) || '', file);
-  await access(path);
+  if (!existsSync(path)) throw new Error(`There is no file at ${path}.`);
 
   const { db, close } = await openDatabase(config);
   try {
