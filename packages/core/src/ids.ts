@@ -1,4 +1,11 @@
-const FAMILIES = { subject: 1, exercise: 2, tag: 3, tagGroup: 4, mood: 5 };
+const FAMILIES = {
+  subject: 1,
+  exercise: 2,
+  tag: 3,
+  tagGroup: 4,
+  mood: 5,
+  layout: 6
+};
 
 /** An id that is the same on every device, so that syncing never doubles its record. */
 export const fixedId = (family: keyof typeof FAMILIES, serial: number) =>

@@ -7,7 +7,7 @@ import { ApiError, request, type Call } from './api/request';
 import { serverAddress } from './server-address.store';
 import { tokenVault } from './token-vault';
 
-const accountSchema = userSchema.extend({ server: z.string() });
+export const accountSchema = userSchema.extend({ server: z.string() });
 
 export type Account = z.output<typeof accountSchema>;
 

@@ -98,6 +98,7 @@ export function mergeScope(
     if (current && current.updatedAt <= horizon && !isLater(record, current)) {
       const isRetry =
         digestOf(body) === (current.digest ?? digestOf(current.body));
+      if (isRetry && !isAsSent) outcome.repeat.push(id);
       return isRetry ? undefined : ['conflict', 'A later version is stored.'];
     }
 

@@ -1,6 +1,7 @@
 CREATE TABLE `keeper` (
 	`userId` text PRIMARY KEY NOT NULL,
-	`clockOffsetMs` integer NOT NULL
+	`clockOffsetMs` integer NOT NULL,
+	`syncedAt` text
 );
 --> statement-breakpoint
 CREATE TABLE `ledger` (
@@ -17,6 +18,7 @@ CREATE TABLE `ledger` (
 --> statement-breakpoint
 CREATE INDEX `ledger_by_arrival` ON `ledger` (`type`,`arrivedAt`);--> statement-breakpoint
 CREATE INDEX `ledger_unsent` ON `ledger` (`scope`) WHERE unsent = 1;--> statement-breakpoint
+CREATE INDEX `ledger_with_rest` ON `ledger` (`type`) WHERE rest is not null and deleted = 0;--> statement-breakpoint
 CREATE TABLE `baby_event` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` text NOT NULL,
@@ -238,4 +240,35 @@ CREATE TABLE `weight_log` (
 	`kg` real NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `weight_log_by_day` ON `weight_log` (`date`,`createdAt`);
+CREATE INDEX `weight_log_by_day` ON `weight_log` (`date`,`createdAt`);--> statement-breakpoint
+CREATE TABLE `not_synced` (
+	`serial` integer PRIMARY KEY NOT NULL,
+	`type` text NOT NULL,
+	`reason` text NOT NULL,
+	`record` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `resend` (
+	`type` text NOT NULL,
+	`id` text NOT NULL,
+	PRIMARY KEY(`type`, `id`)
+);
+--> statement-breakpoint
+CREATE TABLE `scopes` (
+	`scope` text PRIMARY KEY NOT NULL,
+	`cursor` text,
+	`isCaughtUp` integer DEFAULT false NOT NULL,
+	`isJoined` integer DEFAULT false NOT NULL,
+	`isLeaving` integer DEFAULT false NOT NULL,
+	`owner` text NOT NULL,
+	`authors` text NOT NULL,
+	`members` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `unreadable` (
+	`type` text NOT NULL,
+	`id` text NOT NULL,
+	`scope` text NOT NULL,
+	`record` text NOT NULL,
+	PRIMARY KEY(`type`, `id`)
+);

@@ -28,7 +28,10 @@ export const ledgerTable = sqliteTable(
     index('ledger_by_arrival').on(table.type, table.arrivedAt),
     index('ledger_unsent')
       .on(table.scope)
-      .where(sql`unsent = 1`)
+      .where(sql`unsent = 1`),
+    index('ledger_with_rest')
+      .on(table.type)
+      .where(sql`rest is not null and deleted = 0`)
   ]
 );
 
@@ -36,5 +39,7 @@ export const ledgerTable = sqliteTable(
 export const keeperTable = sqliteTable('keeper', {
   userId: text().primaryKey(),
   /** The server's clock less the device's. */
-  clockOffsetMs: integer().notNull()
+  clockOffsetMs: integer().notNull(),
+  /** When a sync last ran to its end. */
+  syncedAt: text()
 });

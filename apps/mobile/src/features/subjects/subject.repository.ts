@@ -8,6 +8,7 @@ import {
   subjectTable,
   type Row
 } from '@/db/schema/records.schema';
+import { findScope, leaveScope } from '@/sync/scope.repository';
 
 export type Subject = Row<'Subject'>;
 
@@ -32,7 +33,10 @@ export async function logsOfSubject(db: Db, subjectId: string) {
   return logs;
 }
 
+/** Deletes a subject and its logs. Someone else's is left instead, and stays whole for them. */
 export async function removeSubject(tx: Writer, subjectId: string) {
+  if ((await findScope(tx.db, subjectId))?.isJoined)
+    return leaveScope(tx, subjectId);
   for (const { type, ids } of await logsOfSubject(tx.db, subjectId)) {
     await tx.remove(type, ids);
   }

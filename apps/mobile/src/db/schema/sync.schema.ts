@@ -1,0 +1,54 @@
+import type { User } from '@logbook/core/accounts';
+import type { Refusal } from '@logbook/core/sync';
+import type { AnyRecord } from '@logbook/core/versions';
+import {
+  integer,
+  primaryKey,
+  sqliteTable,
+  text
+} from 'drizzle-orm/sqlite-core';
+
+const flag = () => integer({ mode: 'boolean' }).notNull().default(false);
+const people = () => text({ mode: 'json' }).$type<User[]>().notNull();
+
+/** What the server last said of each scope. */
+export const scopeTable = sqliteTable('scopes', {
+  scope: text().primaryKey(),
+  cursor: text(),
+  /** Its history has been downloaded, so whatever comes now is news. */
+  isCaughtUp: flag(),
+  /** Someone else's baby or person. */
+  isJoined: flag(),
+  /** Left on this device, and the server has yet to be told. */
+  isLeaving: flag(),
+  owner: text({ mode: 'json' }).$type<User>().notNull(),
+  authors: people(),
+  members: people()
+});
+
+/** Records that the server once acknowledged, and has asked for again. */
+export const resendTable = sqliteTable(
+  'resend',
+  { type: text().notNull(), id: text().notNull() },
+  table => [primaryKey({ columns: [table.type, table.id] })]
+);
+
+/** Downloads that only a newer version of the app can read. */
+export const unreadableTable = sqliteTable(
+  'unreadable',
+  {
+    type: text().notNull(),
+    id: text().notNull(),
+    scope: text().notNull(),
+    record: text({ mode: 'json' }).notNull()
+  },
+  table => [primaryKey({ columns: [table.type, table.id] })]
+);
+
+/** Entries made on this device that the server did not take. */
+export const notSyncedTable = sqliteTable('not_synced', {
+  serial: integer().primaryKey(),
+  type: text().notNull(),
+  reason: text().$type<Refusal['reason']>().notNull(),
+  record: text({ mode: 'json' }).$type<AnyRecord>().notNull()
+});

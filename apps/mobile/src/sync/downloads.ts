@@ -1,0 +1,94 @@
+import { recordMetaSchema } from '@logbook/core/records';
+import { fitsScope, type SyncResponse } from '@logbook/core/sync';
+import { parseRecord, type Version } from '@logbook/core/versions';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Logbook, Writer } from '@/db/logbook';
+import { unreadableTable } from '@/db/schema/sync.schema';
+import { tableCodecs } from '@/db/table-codec';
+import { groupBy } from '@/lib/utils/list.utils';
+import { localStates, versionsAt } from './queue.repository';
+
+type Download = SyncResponse['changes'][number];
+
+function readable({ type, scope, record }: Download): Version[] {
+  const { data } = parseRecord(type, record);
+  const version = data && { type, scope, record: data };
+  return version && fitsScope(version) ? [version] : [];
+}
+
+/** Stores the server's versions. One that this app cannot read is kept for a later app. */
+export async function storeDownloads(
+  tx: Writer,
+  downloads: Download[],
+  { backdated }: { backdated: boolean }
+) {
+  const versions: Version[] = [];
+  for (const download of downloads) {
+    const [version] = readable(download);
+    if (version) versions.push(version);
+    else await keepUnreadable(tx, download);
+  }
+
+  // A record on the queue is for the server to judge, which sends its own again if that wins.
+  // And nothing in one scope ever replaces a record of another.
+  const localOf = await localStates(tx.db, versions);
+  const taken = versions.filter(version => {
+    const local = localOf(version);
+    return !local || (!local.isQueued && local.scope === version.scope);
+  });
+  await tx.store(taken, { unsent: false, backdated });
+}
+
+async function keepUnreadable(tx: Writer, download: Download) {
+  const id = recordMetaSchema.safeParse(download.record).data?.id;
+  if (!id) return;
+  await tx.db
+    .insert(unreadableTable)
+    .values({ ...download, id })
+    .onConflictDoUpdate({
+      target: [unreadableTable.type, unreadableTable.id],
+      set: download
+    });
+}
+
+/** Brings into view what a newer app wrote, now that this one may have been upgraded to read it. */
+export const adoptNewerRecords = (logbook: Logbook) =>
+  logbook.write(async tx => {
+    await adoptFields(tx);
+    const versions = (await tx.db.select().from(unreadableTable)).flatMap(
+      readable
+    );
+    if (!versions.length) return;
+
+    const localOf = await localStates(tx.db, versions);
+    const later = versions.filter(
+      version => version.record.updatedAt > (localOf(version)?.updatedAt ?? '')
+    );
+    await storeDownloads(tx, later, { backdated: true });
+    for (const { type, record } of versions) {
+      await tx.db
+        .delete(unreadableTable)
+        .where(
+          and(eq(unreadableTable.type, type), eq(unreadableTable.id, record.id))
+        );
+    }
+  });
+
+/** Moves fields and types that had no table, and now have one, out of the ledger. */
+async function adoptFields(tx: Writer) {
+  const columns = [...tableCodecs].flatMap(([type, { fields }]) =>
+    [...fields].map(field => `${type}.${field}`)
+  );
+  const rows = await tx.db.values<[string, string, number]>(sql`
+    select type, id, unsent from ledger where rest is not null and deleted = 0 and exists (
+      select 1 from json_each(rest) as field
+      where ledger.type || '.' || field.key in (select value from json_each(${JSON.stringify(columns)})))`);
+
+  for (const [unsent, group] of groupBy(rows, row => row[2] === 1)) {
+    const versions = await versionsAt(
+      tx,
+      group.map(([type, id]) => ({ type, id }))
+    );
+    await tx.store(versions.flatMap(readable), { unsent });
+  }
+}

@@ -1,0 +1,32 @@
+import { randomUUID } from 'expo-crypto';
+import * as z from 'zod';
+import { logbookFile } from '@/db/logbook-file.store';
+import { storedValue } from '@/lib/storage/stored-value';
+import { accountSchema, type Account } from './account.store';
+
+/** The account of each database file on this device. A file without one is a signed-out logbook. */
+export const logbookOwners = storedValue(
+  'logbookOwners',
+  z.record(z.string(), accountSchema.nullable()).catch({})
+);
+
+export const setOwner = (file: string, account: Account | null) =>
+  logbookOwners.set({ ...logbookOwners.get(), [file]: account });
+
+/** The account's own file, else a signed-out one to claim, else a new one. */
+export function fileFor({ id, email, server }: Account) {
+  const files = Object.entries({
+    [logbookFile.get()]: null,
+    ...logbookOwners.get()
+  });
+  const [file] =
+    files.find(([, owner]) => owner?.id === id) ??
+    // A restore can lose an account, whose holder then signs up again.
+    files.find(
+      ([, owner]) => owner?.email === email && owner.server === server
+    ) ??
+    files.find(([, owner]) => !owner) ??
+    [];
+  // Short, since the browser's storage limits the length of a name.
+  return file ?? `logbook-${randomUUID().slice(0, 8)}`;
+}

@@ -1,0 +1,71 @@
+/** Lets a burst of changes travel together. */
+const SETTLE_MS = 1000;
+/** How soon a co-caregiver's entry shows in an app that is left open. */
+const POLL_MS = 60_000;
+const FIRST_RETRY_MS = 2000;
+const LAST_RETRY_MS = 300_000;
+
+/** Runs `cycle` one at a time: after changes, on request, now and then, and with backoff after a failure. */
+export function createScheduler(
+  cycle: () => Promise<void>,
+  isInView: () => boolean
+) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let dueAt = Infinity;
+  let failures = 0;
+  let isStopped = false;
+  let last: Promise<unknown> = Promise.resolve();
+  let next: Promise<void> | undefined;
+
+  function cancel() {
+    clearTimeout(timer);
+    dueAt = Infinity;
+  }
+
+  function plan(delayMs: number, { onlyInView = false } = {}) {
+    if (isStopped || dueAt <= Date.now() + delayMs) return;
+    cancel();
+    dueAt = Date.now() + delayMs;
+    timer = setTimeout(() => {
+      cancel();
+      if (!onlyInView || isInView()) wake();
+    }, delayMs);
+  }
+
+  async function run() {
+    next = undefined;
+    if (isStopped) return;
+    cancel();
+    try {
+      await cycle();
+      failures = 0;
+      plan(POLL_MS, { onlyInView: true });
+    } catch (error) {
+      // Spread out, so that devices do not all return to a recovering server at once.
+      const delay = Math.min(LAST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures++);
+      plan(delay * (0.5 + Math.random() / 2));
+      throw error;
+    }
+  }
+
+  /** Settles with a cycle that started after this call. */
+  function now() {
+    next ??= last.then(run);
+    last = next.catch(() => {});
+    return next;
+  }
+
+  const wake = () => void now().catch(() => {});
+
+  return {
+    now,
+    /** Syncs now, for a caller that does not wait. */
+    wake,
+    /** Syncs shortly, unless it is backing off. */
+    soon: () => void (failures || plan(SETTLE_MS)),
+    stop() {
+      isStopped = true;
+      cancel();
+    }
+  };
+}
