@@ -18,6 +18,11 @@ jest.mock('react-native-reanimated/mock', () => {
   const real = jest.requireActual('react-native-reanimated');
   return { ...real, __esModule: true, default: { ...real.default } };
 });
+jest.mock('expo-audio', () => {
+  const player = { seekTo: jest.fn(), play: jest.fn(), pause: jest.fn() };
+  return { setAudioModeAsync: jest.fn(), createAudioPlayer: () => player };
+});
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
 jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
   isLoaded: () => true

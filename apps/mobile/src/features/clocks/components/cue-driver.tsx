@@ -1,0 +1,42 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { Clock } from '@/sections/clock';
+import { faceOf } from '../clock-face';
+import { cueFor, type CueScript } from '../cues';
+import { giveCue, silence } from '../speaker';
+import { watchClock } from '../watch-clock';
+
+function StayAwake() {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+interface Props<Plan> {
+  clock: Clock<Plan>;
+  scriptOf: (plan: Plan) => CueScript;
+}
+
+/** Gives a clock's cues and keeps the screen on while it runs. Unmounted, it is silent at once. */
+export function CueDriver<Plan>({ clock, scriptOf }: Props<Plan>) {
+  const [isRunning, setIsRunning] = useState(false);
+  const readScript = useEffectEvent(scriptOf);
+
+  useEffect(() => {
+    let before = faceOf(clock, Date.now());
+    const stopWatching = watchClock(clock, face => {
+      if (face && face.status !== 'paused') {
+        const script = readScript(face.plan);
+        const cue = cueFor(before, face, script);
+        if (cue) void giveCue(cue, script);
+      } else if (before?.status === 'running') silence();
+      before = face;
+      setIsRunning(face?.status === 'running');
+    });
+    return () => {
+      stopWatching();
+      if (before) silence();
+    };
+  }, [clock]);
+
+  return isRunning ? <StayAwake /> : null;
+}
