@@ -25,7 +25,7 @@ export default defineConfig({
   resolve: {
     alias: {
       '@': at('./src'),
-      'expo-crypto': 'node:crypto',
+      'expo-crypto': at('./tests/support/crypto.ts'),
       'expo-localization': at('./tests/support/localization.ts'),
       'react-native-mmkv': at('./tests/support/mmkv.ts')
     }

@@ -7,7 +7,7 @@ export function connectSqlite(source = ':memory:') {
   const statements = new Map();
   return {
     sqlite,
-    async run(sql, params = []) {
+    async run(sql: string, params: unknown[] = []) {
       if (!statements.has(sql)) statements.set(sql, sqlite.prepare(sql));
       const statement = statements.get(sql);
       if (statement.reader) return statement.raw().all(params);

@@ -10,9 +10,10 @@ const COMMAND = [
 ];
 
 /** Runs the real command. `ended` gives its exit code and all that it printed. */
-export function runCommand(args: string[], env: NodeJS.ProcessEnv) {
+export function runCommand(args: string[], env: Record<string, string>) {
+  const { PATH, NODE_ENV } = process.env;
   const child = spawn(process.execPath, [...COMMAND, ...args], {
-    env: { PATH: process.env.PATH, PORT: '0', ...env }
+    env: { PATH, NODE_ENV, PORT: '0', ...env }
   });
   let output = '';
   child.stdout.on('data', chunk => (output += chunk));
@@ -25,7 +26,7 @@ export function runCommand(args: string[], env: NodeJS.ProcessEnv) {
   return { child, ended };
 }
 
-export async function startProcess(env: NodeJS.ProcessEnv) {
+export async function startProcess(env: Record<string, string>) {
   const { child, ended } = runCommand([], env);
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', chunk => {
