@@ -11,6 +11,7 @@ export interface ClockFace<Plan> {
   secondsLeft: number | null;
   /** How long ago the phase began or the run ended, less any pauses. */
   intoMs: number;
+  endedAt: number | null;
   /** How soon `secondsLeft` changes by itself, if it does. */
   changesInMs: number | null;
 }
@@ -36,6 +37,7 @@ export function faceOf<Plan>(
     phase,
     secondsLeft: leftMs === null ? null : Math.ceil(leftMs / 1000),
     intoMs: (position.pausedAt ?? now) - position.since - passedMs,
+    endedAt: reading ? null : position.since + passedMs,
     changesInMs: leftMs === null || isPaused ? null : leftMs % 1000 || 1000
   };
 }

@@ -85,6 +85,7 @@ export function useDraftForm<Values extends object, Parsed>({
     values,
     change,
     errorAt,
+    hasErrors: issues.length > 0,
     /** The props of one field. */
     bind: <Name extends keyof Values & string>(name: Name) => ({
       value: values[name],

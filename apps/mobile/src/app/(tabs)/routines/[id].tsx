@@ -1,0 +1,1 @@
+export { RoutineEditorScreen as default } from '@/features/routines/screens/routine-editor-screen';

@@ -1,0 +1,1 @@
+export { RoutineRunScreen as default } from '@/features/routines/screens/run-screen';

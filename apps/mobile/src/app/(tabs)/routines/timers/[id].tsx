@@ -1,0 +1,1 @@
+export { TimerEditorScreen as default } from '@/features/routines/screens/timer-editor-screen';

@@ -1,0 +1,1 @@
+export { TimerRunScreen as default } from '@/features/routines/screens/run-screen';

@@ -1,0 +1,79 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { Button } from '@/components/ui/button';
+import { Group } from '@/components/ui/card';
+import { ErrorLine } from '@/components/ui/field-frame';
+import { Text } from '@/components/ui/text';
+import { useLogbook } from '@/db/use-logbook.hook';
+import { ExercisePicker } from '@/features/exercises/components/exercise-picker';
+import { useExercises } from '@/features/exercises/hooks/use-exercises.hook';
+import { useCloseScreen } from '@/lib/platform/use-close-screen.hook';
+import { moveItem } from '@/lib/utils/list.utils';
+import { Gone } from '@/sections/components/gone';
+import { useDraftForm } from '@/sections/hooks/use-draft-form.hook';
+import { useRemembered } from '@/sections/remembered';
+import { EditorScreen } from '../components/editor-screen';
+import { StepCard } from '../components/step-card';
+import { routineRules, routineValues, withStep } from '../editor-rules';
+import { useEdited } from '../hooks/use-edited.hook';
+
+const flagSchema = z.boolean().catch(false);
+
+export function RoutineEditorScreen() {
+  const { t } = useTranslation();
+  const { write } = useLogbook();
+  const exercises = useExercises();
+  const { id, record, isGone } = useEdited('Routine');
+  const [picking, setPicking] = useRemembered('routines/picking', flagSchema);
+  const form = useDraftForm({
+    key: `routines/draft/${id}`,
+    initial: routineValues(record ?? null),
+    rules: routineRules,
+    save: fields =>
+      write(tx => tx.save('Routine', { id: record?.id, ...fields })),
+    onSaved: useCloseScreen()
+  });
+  if (isGone) return <Gone />;
+  if (record === undefined || !exercises) return null;
+  const { value: steps, onChange: setSteps, error } = form.bind('steps');
+
+  return (
+    <EditorScreen type="Routine" id={record?.id} form={form}>
+      <Group title={t('routines.steps')}>
+        {steps.length === 0 && (
+          <Text tone="soft" className="px-1">
+            {t('routines.noSteps')}
+          </Text>
+        )}
+        {steps.map((step, index) => (
+          <StepCard
+            key={step.key}
+            step={step}
+            name={exercises.get(step.saved.exerciseId).name}
+            index={index}
+            count={steps.length}
+            error={form.errorAt(`steps.${index}.${step.mode}`)}
+            onChange={changed =>
+              setSteps(steps.map(other => (other === step ? changed : other)))
+            }
+            onMove={(from, to) => setSteps(moveItem(steps, from, to))}
+            onRemove={() => setSteps(steps.filter(other => other !== step))}
+          />
+        ))}
+        <Button
+          look="outlined"
+          icon={Plus}
+          label={t('routines.addStep')}
+          onPress={() => setPicking(true)}
+        />
+        <ErrorLine error={error} />
+      </Group>
+      <ExercisePicker
+        open={picking}
+        onPick={exercise => setSteps(withStep(steps, exercise))}
+        onClose={() => setPicking(false)}
+      />
+    </EditorScreen>
+  );
+}

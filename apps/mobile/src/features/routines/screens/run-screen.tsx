@@ -1,0 +1,80 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/button';
+import { EmptyHint } from '@/components/ui/empty-hint';
+import { Screen } from '@/components/ui/screen';
+import { useClock } from '@/features/clocks/hooks/use-clock.hook';
+import { Gone } from '@/sections/components/gone';
+import { RunControls } from '../components/run-controls';
+import { RunFace } from '../components/run-face';
+import { askToStop } from '../hooks/use-play.hook';
+import {
+  closeRun,
+  routinePlayer,
+  startRun,
+  timerPlayer,
+  type Player
+} from '../players';
+
+function RunScreen({ player }: { player: Player }) {
+  const { t } = useTranslation();
+  const face = useClock(player.clock);
+  if (!face) return <Gone />;
+  const { plan } = face;
+  const phase = plan.phases[face.phase];
+
+  if (!phase) {
+    const extent =
+      plan.unit === 'step'
+        ? 'routines.stepCount'
+        : 'routines.timers.roundCount';
+    return (
+      <Screen
+        back
+        title={plan.name}
+        footer={
+          <Button
+            className="min-h-14"
+            label={t('common.close')}
+            onPress={() => closeRun(player)}
+          />
+        }
+      >
+        <EmptyHint
+          icon={CircleCheck}
+          title={t('routines.run.finished')}
+          hint={t(extent, { count: plan.total })}
+        >
+          <Button
+            look="outlined"
+            label={t('routines.run.again')}
+            onPress={() => startRun(player, plan)}
+          />
+        </EmptyHint>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      back
+      title={plan.name}
+      actions={
+        <Button
+          look="bare"
+          label={t('routines.run.stop')}
+          onPress={() =>
+            void askToStop(plan).then(yes => yes && closeRun(player))
+          }
+        />
+      }
+      footer={<RunControls player={player} face={face} />}
+    >
+      <RunFace face={face} phase={phase} />
+    </Screen>
+  );
+}
+
+export const RoutineRunScreen = () => <RunScreen player={routinePlayer} />;
+
+export const TimerRunScreen = () => <RunScreen player={timerPlayer} />;

@@ -1,0 +1,70 @@
+import { expect } from './app';
+
+export async function addStep(app, exercise) {
+  await app.press('Add step');
+  await app.dialog
+    .getByRole('textbox')
+    .or(app.dialog.getByRole('searchbox'))
+    .fill(exercise);
+  await app.dialog
+    .getByRole('button', { name: new RegExp(`^${exercise}`) })
+    .first()
+    .click();
+  await expect(app.dialog).toBeHidden();
+}
+
+async function save(app, voice) {
+  await app.toggle('Voice').setChecked(voice);
+  await app.press('Save');
+  await expect(app.button('Save')).toBeHidden();
+}
+
+/** From the tab. By default: a 30 s plank, 10 push-ups and 30 s of jumping jacks. */
+export async function addRoutine(
+  app,
+  name = 'Morning',
+  { exercises = ['Plank', 'Push-up', 'Jumping jacks'], voice = false } = {}
+) {
+  await app.press('Add routine');
+  await app.fill({ Name: name });
+  for (const exercise of exercises) await addStep(app, exercise);
+  await save(app, voice);
+}
+
+/** From the list of timers. By default: 5 s, then three rounds of 20 s and 10 s. */
+export async function addTimer(app, { voice = false, ...fields } = {}) {
+  await app.press('Add timer');
+  await app.fill({
+    Name: 'Sprints',
+    Preparation: '5',
+    Work: '20',
+    Rest: '10',
+    Rounds: '3',
+    ...fields
+  });
+  await save(app, voice);
+}
+
+/**
+ * Stands in for the speaker, the voice and the wake lock, and lists what they were
+ * asked for in `heard`. With `broken`, each refuses as a browser may.
+ */
+export const listen = (page, { broken = false } = {}) =>
+  page.addInitScript(refuse => {
+    const heard = (window.heard = { tones: [], words: [], locks: 0 });
+    HTMLMediaElement.prototype.play = async function () {
+      heard.tones.push(this.src.match(/sounds\/([a-z]+)/)[1]);
+      if (refuse) throw new DOMException('Refused', 'NotAllowedError');
+    };
+    speechSynthesis.speak = utterance => {
+      heard.words.push(utterance.text);
+      if (refuse) utterance.dispatchEvent(new Event('error'));
+    };
+    navigator.wakeLock.request = async () => {
+      if (refuse) throw new DOMException('Refused', 'NotAllowedError');
+      heard.locks++;
+      return { release: () => heard.locks-- };
+    };
+  }, broken);
+
+export const heard = page => page.evaluate(() => window.heard);
