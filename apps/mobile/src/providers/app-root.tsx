@@ -14,6 +14,7 @@ import { FONT_FILES } from '@/theme/fonts';
 import { SchemeProvider } from '@/theme/scheme-provider';
 import { LogbookProvider } from './logbook-provider';
 import { REGISTRY } from './registry';
+import { SyncProvider } from './sync-provider';
 
 void preventAutoHideAsync();
 
@@ -36,9 +37,11 @@ export function AppRoot() {
       <SchemeProvider>
         <RegistryContext value={REGISTRY}>
           <LogbookProvider>
-            <SheetLayer>
-              {(fontsLoaded || !!fontError) && <Screens />}
-            </SheetLayer>
+            <SyncProvider>
+              <SheetLayer>
+                {(fontsLoaded || !!fontError) && <Screens />}
+              </SheetLayer>
+            </SyncProvider>
             <QuestionDialog />
           </LogbookProvider>
         </RegistryContext>

@@ -1,6 +1,8 @@
 import { userSchema, type SignedIn } from '@logbook/core/accounts';
 import { SIGNED_OUT } from '@logbook/core/api-errors';
 import * as z from 'zod';
+import { notify } from '@/components/ui/snackbar.store';
+import { t } from '@/i18n';
 import { storedValue, useStored } from '@/lib/storage/stored-value';
 import { createApi } from './api/api';
 import { ApiError, request, type Call } from './api/request';
@@ -40,6 +42,15 @@ export async function dropSignIn() {
   await tokenVault.clear();
 }
 
+/** Signs out at once, also offline. A token that the server never hears of lapses unused. */
+export async function signOut(account: Account) {
+  const endpoint = { server: account.server, token: await tokenOf(account) };
+  await dropSignIn();
+  createApi(call => request(endpoint, call))
+    .logout()
+    .catch(() => {});
+}
+
 async function callAs<Answer>(account: Account, call: Call<Answer>) {
   const token = await tokenOf(account);
   try {
@@ -54,6 +65,7 @@ async function callAs<Answer>(account: Account, call: Call<Answer>) {
       (await tokenOf(current)) === token
     ) {
       await dropSignIn();
+      notify(t('account.signedOutByServer'));
     }
     throw error;
   }

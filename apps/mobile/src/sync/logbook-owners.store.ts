@@ -30,3 +30,6 @@ export function fileFor({ id, email, server }: Account) {
   // Short, since the browser's storage limits the length of a name.
   return file ?? `logbook-${randomUUID().slice(0, 8)}`;
 }
+
+export const ownsOpenLogbook = ({ id }: Account) =>
+  logbookOwners.get()[logbookFile.get()]?.id === id;

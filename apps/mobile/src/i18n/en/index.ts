@@ -1,3 +1,4 @@
+export { account } from './account';
 export { baby } from './baby';
 export { common } from './common';
 export { exercises } from './exercises';
@@ -6,6 +7,7 @@ export { nutrition } from './nutrition';
 export { routines } from './routines';
 export { sections } from './sections';
 export { settings } from './settings';
+export { sharing } from './sharing';
 export { subjects } from './subjects';
 export { weight } from './weight';
 export { workouts } from './workouts';

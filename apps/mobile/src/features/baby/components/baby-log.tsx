@@ -11,6 +11,8 @@ import { Screen } from '@/components/ui/screen';
 import { EntrySheet } from '@/features/logs/components/entry-sheet';
 import { LogList } from '@/features/logs/components/log-list';
 import { useEntrySheet } from '@/features/logs/hooks/use-entry-sheet.hook';
+import { ShareButton } from '@/features/sharing/components/share-sheet';
+import { useByline } from '@/features/sharing/hooks/use-sharing.hook';
 import type { Subject } from '@/features/subjects/subject.repository';
 import { showDay, showFullDay, showTime } from '@/lib/format/date.format';
 import { usePreferences } from '@/lib/storage/preferences.store';
@@ -42,6 +44,7 @@ export function BabyLog({
   const today = useToday();
   const { volumeUnit } = usePreferences();
   const { page, summary } = useBabyLog(baby.id, today);
+  const bylineOf = useByline(baby.id);
   const sheet = useEntrySheet(`baby/event/${baby.id}`);
 
   return (
@@ -50,11 +53,14 @@ export function BabyLog({
       title={baby.name}
       subtitle={showFullDay(today)}
       actions={
-        <IconButton
-          icon={Users}
-          label={t('baby.babies')}
-          onPress={() => router.navigate('/baby/babies')}
-        />
+        <>
+          <ShareButton subject={baby} />
+          <IconButton
+            icon={Users}
+            label={t('baby.babies')}
+            onPress={() => router.navigate('/baby/babies')}
+          />
+        </>
       }
       toolbar={
         babies.length > 1 && (
@@ -84,7 +90,7 @@ export function BabyLog({
               <ListRow
                 icon={EVENT_ICONS[event.type]}
                 title={showEvent(event, volumeUnit)}
-                detail={event.note}
+                detail={dotted(bylineOf(event), event.note)}
                 value={showTime(event.at)}
                 onPress={() => sheet.edit(event.id)}
               />

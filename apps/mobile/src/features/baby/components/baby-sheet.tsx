@@ -9,6 +9,7 @@ import {
   type EntryForm
 } from '@/features/logs/components/entry-sheet';
 import type { EntrySheetControl } from '@/features/logs/hooks/use-entry-sheet.hook';
+import { OwnerOnly } from '@/features/sharing/components/share-sheet';
 import { useDeleteSubject } from '@/features/subjects/hooks/use-subjects.hook';
 import { pastDayInput } from '@/lib/forms/input-rules';
 import { useToday } from '@/lib/time/use-now.hook';
@@ -52,13 +53,16 @@ function BabyForm({ entry, draftKey, onSaved }: EntryForm<'Subject'>) {
 export function BabySheet({ control }: { control: EntrySheetControl }) {
   const { t } = useTranslation();
   return (
-    <EntrySheet
-      control={control}
-      type="Subject"
-      title={entry => t(entry ? 'baby.edit' : 'baby.add')}
-      onDelete={useDeleteSubject()}
-    >
-      {form => <BabyForm {...form} />}
-    </EntrySheet>
+    <OwnerOnly control={control}>
+      {' '}
+      <EntrySheet
+        control={control}
+        type="Subject"
+        title={entry => t(entry ? 'baby.edit' : 'baby.add')}
+        onDelete={useDeleteSubject()}
+      >
+        {form => <BabyForm {...form} />}
+      </EntrySheet>
+    </OwnerOnly>
   );
 }

@@ -7,6 +7,7 @@ import { RowCard } from '@/components/ui/card';
 import { EmptyHint } from '@/components/ui/empty-hint';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
+import { JoinRow } from '@/features/sharing/components/join-row';
 import { openSection, useSections } from '@/sections/hooks/use-sections.hook';
 import { visibleSections } from '@/sections/layout';
 
@@ -48,6 +49,7 @@ export function MoreScreen() {
         </RowCard>
       )}
       <RowCard>
+        <JoinRow />
         <ListRow
           icon={Settings}
           title={t('settings.title')}

@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
+import { AccountGroup } from '@/features/account/components/account-group';
 import { unitName } from '@/lib/format/number.format';
 import {
   changePreferences,
@@ -31,6 +32,8 @@ export function SettingsScreen() {
           <SectionsRow />
         </RowCard>
       </Group>
+
+      <AccountGroup />
 
       <Group title={t('settings.appearance')}>
         <Card className="p-3">

@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { askFirst } from '@/components/ui/question.store';
 import { useOnce } from '@/components/ui/use-once.hook';
 import { useLogbook, useRead } from '@/db/use-logbook.hook';
+import { effectsOnOthers } from '@/features/sharing/sharing.repository';
 import { sumOf } from '@/lib/utils/list.utils';
+import { findScope } from '@/sync/scope.repository';
 import {
   listSubjects,
   logsOfSubject,
@@ -15,18 +17,30 @@ export const useSubjects = (kind: Subject['kind']) =>
     listSubjects(db, kind)
   );
 
-/** Deletes a baby or person and all their logs, after asking with the count. */
+/** Deletes a baby or person and all their logs, or leaves someone else's, after asking. */
 export function useDeleteSubject() {
   const { t } = useTranslation();
   const { db, write } = useLogbook();
 
   return useOnce(async ({ id, name }: Subject) => {
     const count = sumOf(await logsOfSubject(db, id), ({ ids }) => ids.length);
-    const confirmed = await askFirst({
-      title: t('subjects.deleteTitle', { name }),
-      message: t('subjects.deleteMessage', { count }),
-      action: t('common.delete')
-    });
+    const known = await findScope(db, id);
+    const confirmed = await askFirst(
+      known?.isJoined
+        ? {
+            title: t('sharing.leaveTitle', { name }),
+            message: t('sharing.leaveMessage', { email: known.owner.email }),
+            action: t('sharing.leave')
+          }
+        : {
+            title: t('subjects.deleteTitle', { name }),
+            message: [
+              ...(await effectsOnOthers(db, [id])),
+              t('subjects.deleteMessage', { count })
+            ].join(' '),
+            action: t('common.delete')
+          }
+    );
     if (confirmed) await write(tx => removeSubject(tx, id));
   });
 }

@@ -1,0 +1,1 @@
+export { NotSyncedScreen as default } from '@/features/account/screens/not-synced-screen';

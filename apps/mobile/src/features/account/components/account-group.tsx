@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import { useTranslation } from 'react-i18next';
+import { Group, RowCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { useRead } from '@/db/use-logbook.hook';
+import { useAccount } from '@/sync/account.store';
+import { countNotSynced, NOT_SYNCED_TOPIC } from '@/sync/not-synced.repository';
+import { useSyncStatus } from '../hooks/use-sync-status.hook';
+
+function SignedInRow({ open }: { open: () => void }) {
+  const { t } = useTranslation();
+  const status = useSyncStatus();
+  return (
+    <ListRow
+      icon={CircleUser}
+      title={t('account.title')}
+      detail={status && `${status.last}\n${status.waiting}`}
+      onPress={open}
+    />
+  );
+}
+
+/** Settings' rows for the account, the state of its backup, and what that left out. */
+export function AccountGroup() {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const count = useRead(
+    { key: ['not-synced-count'], topics: [NOT_SYNCED_TOPIC] },
+    countNotSynced
+  );
+  const open = () => router.navigate('/settings/account');
+
+  return (
+    <Group title={t('account.sync.title')}>
+      <RowCard>
+        {account ? (
+          <SignedInRow open={open} />
+        ) : (
+          <ListRow
+            icon={CircleUser}
+            title={t('account.title')}
+            detail={t('account.signedOut')}
+            onPress={open}
+          />
+        )}
+        {!!count && (
+          <ListRow
+            icon={CloudAlert}
+            title={t('account.notSynced.title')}
+            detail={t('account.notSynced.count', { count })}
+            onPress={() => router.navigate('/settings/not-synced')}
+          />
+        )}
+      </RowCard>
+    </Group>
+  );
+}

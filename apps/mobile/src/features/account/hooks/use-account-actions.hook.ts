@@ -1,0 +1,61 @@
+import type { Credentials } from '@logbook/core/accounts';
+import { useTranslation } from 'react-i18next';
+import { notify } from '@/components/ui/snackbar.store';
+import { logbookFile } from '@/db/logbook-file.store';
+import { useLogbook } from '@/db/use-logbook.hook';
+import { useRegistry } from '@/sections/hooks/use-sections.hook';
+import { forgetRemembered } from '@/sections/remembered';
+import {
+  apiOf,
+  dropSignIn,
+  keepSignIn,
+  type Account
+} from '@/sync/account.store';
+import { createApi } from '@/sync/api/api';
+import { request } from '@/sync/api/request';
+import { releaseLogbook, wipeLogbook } from '@/sync/keeper.repository';
+import { reconcileLayout, unstampLayout } from '@/sync/layout-sync';
+import { fileFor, setOwner } from '@/sync/logbook-owners.store';
+import { syncNow } from '@/sync/sync.store';
+import { layoutPortOf } from '../layout-port';
+
+export function useSignIn() {
+  const logbook = useLogbook();
+  const layout = layoutPortOf(useRegistry());
+
+  return async (
+    how: 'login' | 'signup',
+    { server, ...credentials }: Credentials & { server: string }
+  ) => {
+    const signedIn = await createApi(call => request({ server }, call))[how](
+      credentials
+    );
+    const account = { ...signedIn.user, server };
+    const file = fileFor(account);
+    if (file !== logbookFile.get()) {
+      // The layout belongs to the logbook that is being put away.
+      await reconcileLayout(logbook, layout);
+      unstampLayout(layout);
+    }
+    // In this order, no account is ever signed in over another's logbook.
+    setOwner(file, account);
+    logbookFile.set(file);
+    await keepSignIn(server, signedIn);
+  };
+}
+
+export function useDeleteAccount(account: Account) {
+  const { t } = useTranslation();
+  const { write } = useLogbook();
+
+  return async ({ password, wipe }: { password: string; wipe: boolean }) => {
+    // What is kept should include what other devices have logged.
+    if (!wipe) await syncNow();
+    await apiOf(account).deleteAccount(password);
+    await dropSignIn();
+    await write(wipe ? wipeLogbook : releaseLogbook);
+    setOwner(logbookFile.get(), null);
+    if (wipe) forgetRemembered();
+    notify(t(wipe ? 'account.deletion.wiped' : 'account.deletion.kept'));
+  };
+}

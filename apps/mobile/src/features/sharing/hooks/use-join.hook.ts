@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { askFirst } from '@/components/ui/question.store';
+import { notify } from '@/components/ui/snackbar.store';
+import { findRecord } from '@/db/record.repository';
+import { useLogbook } from '@/db/use-logbook.hook';
+import { openSection, useRegistry } from '@/sections/hooks/use-sections.hook';
+import { hidersOf, switchablesOf } from '@/sections/layout';
+import { readLayout } from '@/sections/layout.store';
+import type { Registry } from '@/sections/section.types';
+import { setSwitch } from '@/sections/switching';
+import { apiOf, type Account } from '@/sync/account.store';
+import { syncNow } from '@/sync/sync.store';
+
+/** The section, and the part if any, that keeps subjects of a kind. */
+const homeOf = (registry: Registry, kind: string) =>
+  registry
+    .flatMap(section => switchablesOf(section).map(item => ({ section, item })))
+    .find(({ item }) =>
+      item.records.some(
+        kept => kept.type === 'Subject' && kept.match?.kind === kind
+      )
+    );
+
+/** Redeems a code and opens what it brought, offering to switch its section on if that is off. */
+export function useJoin(account: Account, onJoined: () => void) {
+  const { t } = useTranslation();
+  const registry = useRegistry();
+  const { db } = useLogbook();
+
+  return async ({ code }: { code: string }) => {
+    // The server hears first of anything that was left or deleted here.
+    await syncNow();
+    const { subjectId } = await apiOf(account).redeem(code);
+    await syncNow().catch(() => {});
+    const subject = await findRecord(db, 'Subject', subjectId);
+    onJoined();
+    const home = subject && homeOf(registry, subject.kind);
+    if (!home) return notify(t('sharing.joinedLater'));
+
+    const { name } = subject;
+    const hiders = hidersOf(registry, readLayout(registry), home.item.key);
+    const title = hiders[0]?.title();
+    if (title) {
+      const accepted = await askFirst({
+        title: t('sharing.offTitle', { title }),
+        message: t('sharing.offMessage', { name, title }),
+        action: t('sharing.switchOn'),
+        destructive: false
+      });
+      if (!accepted) return;
+      for (const { key } of hiders) setSwitch(registry, key, true);
+    }
+    openSection(registry, home.section);
+    notify(t('sharing.joined', { name }));
+  };
+}

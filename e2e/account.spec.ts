@@ -1,0 +1,151 @@
+import {
+  enter,
+  newAddress,
+  PASSWORD,
+  signIn,
+  signOut,
+  signUp,
+  sync
+} from './support/account';
+import { expect, test } from './support/app';
+import { addBaby, addBottle } from './support/baby';
+
+test.describe.configure({ timeout: 240_000 });
+
+async function startWithFeed(app) {
+  await app.start('/baby');
+  await addBaby(app, 'Ada');
+  await addBottle(app, '120');
+}
+
+async function expectFeeds(app, count) {
+  await app.tab('Baby').click();
+  if (count) await expect(app.row(/\d ml/)).toHaveCount(count);
+  else await expect(app.button('Add baby')).toBeVisible();
+}
+
+test('acceptance 11: logs made while signed out appear on a second device', async ({
+  app,
+  newDevice
+}) => {
+  await startWithFeed(app);
+  const email = await signUp(app, 'a');
+  const second = await newDevice();
+  await second.start();
+  await signIn(second, email.toUpperCase());
+  await expectFeeds(second, 1);
+});
+
+test('the form says what is wrong, and keeps what was typed', async ({
+  app
+}) => {
+  await app.start('/settings/account');
+  const server = await app.field('Server').inputValue();
+  await app.fill({
+    'E-mail': 'ada',
+    Password: 'short',
+    Server: 'http://example.org'
+  });
+  await app.press('Create account');
+  await expect(app.page.getByRole('alert')).toHaveText([
+    /name@example.com/,
+    /at least 8/,
+    /https/
+  ]);
+  await app.expectAccessible();
+
+  await app.fill({ 'E-mail': newAddress('nobody'), Server: `${server}/` });
+  await app.press('Sign in');
+  await expect(
+    app.text('The e-mail address or the password is wrong.')
+  ).toBeVisible();
+  await expect(app.field('Password')).toHaveValue('short');
+});
+
+test('only the API’s own 401 signs out, and an unsent entry is then uploaded once', async ({
+  app,
+  newDevice
+}) => {
+  await startWithFeed(app);
+  const email = await signUp(app, 'a');
+  await app.page.route('**/sync', route =>
+    route.fulfill({ status: 401, body: 'Accept the terms of this Wi-Fi' })
+  );
+  await app.tab('Baby').click();
+  await addBottle(app, '80');
+  await app.openSettings('Account');
+  await expect(app.text('did not come from a logbook server')).toBeVisible();
+  await expect(app.text('1 change waiting')).toBeVisible();
+  await app.expectAccessible();
+
+  const token = await app.page.evaluate(() =>
+    localStorage['sign-in'].split(' ').at(-1)
+  );
+  await app.page.request.post('/auth/logout', {
+    headers: { authorization: `Bearer ${token}` }
+  });
+  await app.page.unroute('**/sync');
+  await app.restart('/settings/account');
+  await expect(app.snackbar).toContainText('You were signed out');
+  await enter(app, email);
+  await expect(app.text('Nothing waiting')).toBeVisible();
+
+  const second = await newDevice();
+  await second.start();
+  await signIn(second, email);
+  await expectFeeds(second, 2);
+});
+
+test('another account sees nothing of the first, whose logbook and layout return', async ({
+  app
+}) => {
+  await startWithFeed(app);
+  const first = await signUp(app, 'a');
+  await signOut(app);
+  const second = await signUp(app, 'b');
+  await expectFeeds(app, 0);
+  await app.setSwitches({ Mood: false });
+  await signOut(app);
+  await expect(app.tab('Mood')).toBeHidden();
+
+  await signIn(app, first);
+  await expect(app.tab('Mood')).toBeVisible();
+  await expectFeeds(app, 1);
+  await signOut(app);
+  await signIn(app, second);
+  await expect(app.tab('Mood')).toBeHidden();
+});
+
+test('Baby stays first through signing out and in', async ({ app }) => {
+  await app.start();
+  await app.openSettings('Sections');
+  for (let place = 0; place < 4; place++) await app.press('Move up: Baby');
+  await app.leaveSettings();
+  const email = await signUp(app, 'a');
+  await signOut(app);
+  await signIn(app, email);
+  await sync(app);
+  await expect(app.page.getByRole('tab').first()).toHaveText('Baby');
+});
+
+for (const wipe of [false, true]) {
+  test(`deleting the account ${wipe ? 'can wipe' : 'keeps'} this device’s entries`, async ({
+    app
+  }) => {
+    await startWithFeed(app);
+    const email = await signUp(app, 'a');
+    await app.openSettings('Account');
+    await app.press('Delete account');
+    await app.toggle('Also delete the entries on this device').setChecked(wipe);
+    await app.fill({ Password: 'wrong' });
+    await app.press('Delete for good');
+    await expect(app.text('The password is wrong.')).toBeVisible();
+    await app.fill({ Password: PASSWORD });
+    await app.press('Delete for good');
+    await expect(app.snackbar).toContainText('deleted');
+
+    await enter(app, email, 'Create account');
+    await app.leaveSettings();
+    await expectFeeds(app, wipe ? 0 : 1);
+  });
+}

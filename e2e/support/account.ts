@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { expect } from './app';
+
+export const PASSWORD = 'a long password';
+export const newAddress = name =>
+  `${name}-${randomUUID().slice(0, 8)}@example.com`;
+
+/** From the account screen. */
+export async function enter(app, email, button = 'Sign in') {
+  await app.fill({ 'E-mail': email, Password: PASSWORD });
+  await app.press(button);
+  await expect(app.text(/^Last synced/)).toBeVisible();
+}
+
+/** Each of these starts on any tab, and ends on More. */
+export async function signIn(app, email, button) {
+  await app.openSettings('Account');
+  await enter(app, email, button);
+  await app.leaveSettings();
+}
+
+export async function signUp(app, name) {
+  const email = newAddress(name);
+  await signIn(app, email, 'Create account');
+  return email;
+}
+
+export async function signOut(app) {
+  await app.openSettings('Account');
+  await app.press('Sign out');
+  await expect(app.button('Create account')).toBeVisible();
+  await app.leaveSettings();
+}
+
+export async function sync(app) {
+  await app.openSettings('Account');
+  await expect(app.button('Sync now')).toBeEnabled();
+  const answered = app.page.waitForResponse('**/sync');
+  await app.press('Sync now');
+  await answered;
+  await expect(app.button('Sync now')).toBeEnabled();
+  await expect(app.text('Nothing waiting')).toBeVisible();
+  await app.leaveSettings();
+}
+
+/** From a screen with the subject's share button. Returns the code. */
+export async function invite(app, name) {
+  await app.press(`Share ${name}`);
+  await app.press('Create invite code');
+  const code = await app.dialog.getByText(/^[A-Z2-9]{8}$/).innerText();
+  await app.press('Close');
+  return code;
+}
+
+export async function join(app, code) {
+  await app.tab('More').click();
+  await app.press('Join share');
+  await app.fill({ 'Invite code': code });
+  await app.press('Join');
+}
