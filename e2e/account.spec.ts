@@ -99,20 +99,27 @@ test('only the API’s own 401 signs out, and an unsent entry is then uploaded o
 test('another account sees nothing of the first, whose logbook and layout return', async ({
   app
 }) => {
+  async function changeAccount(email, button) {
+    await app.openSettings('Account');
+    await app.fill({ 'E-mail': email, Password: PASSWORD });
+    await app.press(button);
+    await expect(app.snackbar).toContainText(`logbook of ${email}`);
+  }
   await startWithFeed(app);
   const first = await signUp(app, 'a');
   await signOut(app);
-  const second = await signUp(app, 'b');
+  const second = newAddress('b');
+  await changeAccount(second, 'Create account');
   await expectFeeds(app, 0);
   await app.setSwitches({ Mood: false });
   await signOut(app);
   await expect(app.tab('Mood')).toBeHidden();
 
-  await signIn(app, first);
+  await changeAccount(first, 'Sign in');
   await expect(app.tab('Mood')).toBeVisible();
   await expectFeeds(app, 1);
   await signOut(app);
-  await signIn(app, second);
+  await changeAccount(second, 'Sign in');
   await expect(app.tab('Mood')).toBeHidden();
 });
 

@@ -12,6 +12,8 @@ export const account = {
   signUp: 'Create account',
   signOut: 'Sign out',
   signOutHint: 'Your entries stay on this device.',
+  ownLogbook:
+    'This is the logbook of {{email}}. The other one is kept for its own account.',
   signedOutByServer:
     'You were signed out. Your entries are kept: sign in again to back them up.',
   forgotten: 'Forgot your password? Whoever runs the server can reset it.',

@@ -20,6 +20,7 @@ import { syncNow } from '@/sync/sync.store';
 import { layoutPortOf } from '../layout-port';
 
 export function useSignIn() {
+  const { t } = useTranslation();
   const logbook = useLogbook();
   const layout = layoutPortOf(useRegistry());
 
@@ -32,7 +33,8 @@ export function useSignIn() {
     );
     const account = { ...signedIn.user, server };
     const file = fileFor(account);
-    if (file !== logbookFile.get()) {
+    const isAnother = file !== logbookFile.get();
+    if (isAnother) {
       // The layout belongs to the logbook that is being put away.
       await reconcileLayout(logbook, layout);
       unstampLayout(layout);
@@ -41,6 +43,7 @@ export function useSignIn() {
     setOwner(file, account);
     logbookFile.set(file);
     await keepSignIn(server, signedIn);
+    if (isAnother) notify(t('account.ownLogbook', { email: account.email }));
   };
 }
 
