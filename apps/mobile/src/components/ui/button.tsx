@@ -22,11 +22,14 @@ export function Button({
   label,
   icon,
   look = 'filled',
+  oneLine,
   className,
   ...props
 }: Props & {
   icon?: LucideIcon;
   look?: keyof typeof LOOKS;
+  /** For a label that holds a name of any length. */
+  oneLine?: boolean;
   'aria-label'?: string;
 }) {
   const { box, tone } = LOOKS[look];
@@ -40,7 +43,7 @@ export function Button({
       {...props}
     >
       {icon && <Icon as={icon} tone={tone} size={18} />}
-      <Text variant="strong" tone={tone} className="shrink text-center">
+      <Text variant="strong" tone={tone} numberOfLines={oneLine ? 1 : undefined} className="shrink text-center">
         {label}
       </Text>
     </Tappable>

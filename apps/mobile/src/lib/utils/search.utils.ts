@@ -1,4 +1,5 @@
-const fold = (text: string) =>
+/** Text without its case and accents. */
+export const fold = (text: string) =>
   text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

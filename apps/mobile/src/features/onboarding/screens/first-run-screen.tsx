@@ -1,14 +1,12 @@
-import Check from 'lucide-react-native/icons/check';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { RowCard } from '@/components/ui/card';
-import { Icon, IconTile } from '@/components/ui/icon';
+import { CheckRow } from '@/components/ui/check-row';
+import { Icon } from '@/components/ui/icon';
 import { Screen } from '@/components/ui/screen';
-import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
-import { classes } from '@/lib/utils/classes.utils';
 import { useSections } from '@/sections/hooks/use-sections.hook';
 import { isOn, withSwitch } from '@/sections/layout';
 import { firstRunDone, storedLayout } from '@/sections/layout.store';
@@ -16,34 +14,16 @@ import type { Section } from '@/sections/section.types';
 
 function SectionChoice({ section }: { section: Section }) {
   const { layout } = useSections();
-  const on = isOn(layout, section.key);
-
   return (
-    <Tappable
-      role="checkbox"
-      aria-label={section.title()}
-      aria-checked={on}
-      className="min-h-16 flex-row items-center gap-3 px-4 py-2"
-      onPress={() =>
-        storedLayout.set(withSwitch(layout, section.key, !on, null))
+    <CheckRow
+      icon={section.icon}
+      title={section.title()}
+      detail={section.blurb()}
+      value={isOn(layout, section.key)}
+      onChange={on =>
+        storedLayout.set(withSwitch(layout, section.key, on, null))
       }
-    >
-      <IconTile icon={section.icon} lit={on} />
-      <View className="flex-1">
-        <Text variant="strong">{section.title()}</Text>
-        <Text variant="small" tone="soft">
-          {section.blurb()}
-        </Text>
-      </View>
-      <View
-        className={classes(
-          'size-6 items-center justify-center rounded-sm border-2',
-          on ? 'border-action bg-action' : 'border-outline'
-        )}
-      >
-        {on && <Icon as={Check} tone="snow" size={16} />}
-      </View>
-    </Tappable>
+    />
   );
 }
 

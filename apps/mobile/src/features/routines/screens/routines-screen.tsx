@@ -47,6 +47,7 @@ export function RoutinesScreen() {
 
   const mainAction = usual ? (
     <Button
+      oneLine
       icon={Play}
       label={t('routines.start', { name: usual.name })}
       onPress={() => start(usual)}
