@@ -43,7 +43,12 @@ export function Button({
       {...props}
     >
       {icon && <Icon as={icon} tone={tone} size={18} />}
-      <Text variant="strong" tone={tone} numberOfLines={oneLine ? 1 : undefined} className="shrink text-center">
+      <Text
+        variant="strong"
+        tone={tone}
+        numberOfLines={oneLine ? 1 : undefined}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Tappable>

@@ -11,7 +11,14 @@ interface Props {
 }
 
 export function Icon({ as: Glyph, tone = 'ink', size = 20 }: Props) {
-  return <Glyph aria-hidden color={usePalette()[tone]} size={size} style={{ flexShrink: 0 }} />;
+  return (
+    <Glyph
+      aria-hidden
+      color={usePalette()[tone]}
+      size={size}
+      style={{ flexShrink: 0 }}
+    />
+  );
 }
 
 interface TileProps {

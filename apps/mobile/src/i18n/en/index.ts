@@ -1,4 +1,8 @@
+<<<<<<< Updated upstream
 export { account } from './account';
+=======
+export { ai } from './ai';
+>>>>>>> Stashed changes
 export { baby } from './baby';
 export { common } from './common';
 export { exercises } from './exercises';

@@ -8,6 +8,7 @@ import { EmptyHint } from '@/components/ui/empty-hint';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { JoinRow } from '@/features/sharing/components/join-row';
+import { CoachCard } from '@/features/ai/components/coach-card';
 import { openSection, useSections } from '@/sections/hooks/use-sections.hook';
 import { visibleSections } from '@/sections/layout';
 
@@ -48,6 +49,7 @@ export function MoreScreen() {
           ))}
         </RowCard>
       )}
+      <CoachCard />
       <RowCard>
         <JoinRow />
         <ListRow

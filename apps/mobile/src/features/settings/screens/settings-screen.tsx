@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
 import { AccountGroup } from '@/features/account/components/account-group';
+import { AiSettings } from '@/features/ai/components/ai-settings';
 import { unitName } from '@/lib/format/number.format';
 import {
   changePreferences,
@@ -69,6 +70,8 @@ export function SettingsScreen() {
           ))}
         </RowCard>
       </Group>
+
+      <AiSettings />
 
       <View className="gap-1 px-4">
         {[

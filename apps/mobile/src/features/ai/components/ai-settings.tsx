@@ -1,0 +1,34 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useTranslation } from 'react-i18next';
+import { Group, RowCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { Toggle } from '@/components/ui/toggle';
+import { usePreferences } from '@/lib/storage/preferences.store';
+import { switchAi } from '../consent';
+
+export function AiSettings() {
+  const { t } = useTranslation();
+  const { aiEnabled } = usePreferences();
+  return (
+    <Group title={t('ai.assistants')}>
+      <RowCard>
+        <ListRow
+          icon={Sparkles}
+          title={t('ai.title')}
+          detail={t('ai.switchHint')}
+          control={
+            <Toggle
+              label={t('ai.title')}
+              value={aiEnabled}
+              onChange={switchAi}
+            />
+          }
+        />
+      </RowCard>
+      <Text variant="small" tone="soft" className="px-1">
+        {t('ai.about')}
+      </Text>
+    </Group>
+  );
+}
