@@ -1,8 +1,5 @@
-<<<<<<< Updated upstream
 export { account } from './account';
-=======
 export { ai } from './ai';
->>>>>>> Stashed changes
 export { baby } from './baby';
 export { common } from './common';
 export { exercises } from './exercises';
