@@ -14,6 +14,8 @@ type Props = Bound<string> &
   Omit<TextInputProps, 'value' | 'onChange'> & {
     unit?: string;
     icon?: LucideIcon;
+    /** For dense rows: the field is marked, and its row words the error. */
+    hideError?: boolean;
   };
 
 export function TextField({
@@ -21,6 +23,7 @@ export function TextField({
   hideLabel,
   className,
   error,
+  hideError,
   onChange,
   onBlur,
   unit,
@@ -31,7 +34,10 @@ export function TextField({
   const [focused, setFocused] = useState(false);
 
   return (
-    <FieldFrame {...{ label, hideLabel, className, error }}>
+    <FieldFrame
+      {...{ label, hideLabel, className }}
+      error={hideError ? undefined : error}
+    >
       <View
         className={classes(
           fieldBox(error),

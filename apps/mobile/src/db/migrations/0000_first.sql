@@ -186,7 +186,7 @@ CREATE TABLE `set_log` (
 );
 --> statement-breakpoint
 CREATE INDEX `set_log_by_session` ON `set_log` (`sessionId`);--> statement-breakpoint
-CREATE INDEX `set_log_by_exercise` ON `set_log` (`exerciseId`,`createdAt`);--> statement-breakpoint
+CREATE INDEX `set_log_by_exercise` ON `set_log` (`exerciseId`,`sessionId`);--> statement-breakpoint
 CREATE TABLE `subject` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` text NOT NULL,

@@ -74,7 +74,7 @@ export const setLogTable = sqliteTable(
   },
   table => [
     index('set_log_by_session').on(table.sessionId),
-    index('set_log_by_exercise').on(table.exerciseId, table.createdAt)
+    index('set_log_by_exercise').on(table.exerciseId, table.sessionId)
   ]
 );
 

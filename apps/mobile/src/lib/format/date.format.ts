@@ -5,6 +5,13 @@ import { t } from '@/i18n';
 
 export const USES_24_HOURS = getCalendars()[0].uses24hourClock ?? true;
 
+const { firstWeekday } = getCalendars()[0];
+
+/** The device's first day of the week, with Sunday as 0. Phones count from Sunday, browsers from Monday. */
+export const FIRST_WEEKDAY = firstWeekday
+  ? (firstWeekday - (process.env.EXPO_OS === 'web' ? 0 : 1)) % 7
+  : 1;
+
 const yearUnlessSame = (day: string, today: string) =>
   day.slice(0, 4) === today.slice(0, 4) ? '' : ' yyyy';
 
