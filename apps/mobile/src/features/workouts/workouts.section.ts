@@ -2,6 +2,8 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { exerciseLibraryPage } from '@/features/exercises/exercises.page';
 import { t } from '@/i18n';
 import type { Section } from '@/sections/section.types';
+import { RestDriver } from './components/rest-driver';
+import { restClock } from './rest.clock';
 
 export const workoutsSection: Section = {
   key: 'workouts',
@@ -17,6 +19,7 @@ export const workoutsSection: Section = {
     },
     { type: 'SetLog' }
   ],
+  running: [{ clock: restClock, Driver: RestDriver }],
   parts: [],
   pages: [exerciseLibraryPage]
 };

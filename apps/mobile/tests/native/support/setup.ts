@@ -23,6 +23,19 @@ jest.mock('expo-audio', () => {
   return { setAudioModeAsync: jest.fn(), createAudioPlayer: () => player };
 });
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
+jest.mock('expo-notifications', () => ({
+  ...jest.requireActual('expo-notifications/build/Notifications.types'),
+  ...jest.requireActual(
+    'expo-notifications/build/NotificationChannelManager.types'
+  ),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  setNotificationChannelAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} }))
+}));
 jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
   isLoaded: () => true

@@ -1,0 +1,33 @@
+import { dayOf } from '@logbook/core/days';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/components/ui/list-row';
+import { showDay, showSpan } from '@/lib/format/date.format';
+import { usePreferences } from '@/lib/storage/preferences.store';
+import { dotted } from '@/lib/utils/list.utils';
+import type { WorkoutSummary } from '../workout.repository';
+import { lengthOf, nameOf, showVolume } from '../workout.utils';
+
+export function HistoryRow({
+  workout,
+  today
+}: {
+  workout: WorkoutSummary;
+  today: string;
+}) {
+  const { t } = useTranslation();
+  const { weightUnit } = usePreferences();
+  const ms = lengthOf(workout);
+  return (
+    <ListRow
+      title={nameOf(workout)}
+      detail={dotted(
+        showDay(dayOf(workout.startedAt), today),
+        ms !== null && showSpan(ms),
+        t('workouts.sets', { count: workout.doneSets })
+      )}
+      value={showVolume(workout.volumeKg, weightUnit)}
+      onPress={() => router.navigate(`/workouts/history/${workout.id}`)}
+    />
+  );
+}

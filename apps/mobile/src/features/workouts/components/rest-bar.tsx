@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useClock } from '@/features/clocks/hooks/use-clock.hook';
+import { showClock } from '@/lib/format/date.format';
+import {
+  REST_SECONDS,
+  REST_STEP_SECONDS as STEP,
+  restClock
+} from '../rest.clock';
+
+/** The countdown after a set of this workout. Without one it takes no room. */
+export function RestBar({ sessionId }: { sessionId: string }) {
+  const { t } = useTranslation();
+  const face = useClock(restClock);
+  if (face?.plan.sessionId !== sessionId || face.secondsLeft === null)
+    return null;
+  const isPaused = face.status === 'paused';
+  const share = Math.min(1, face.secondsLeft / REST_SECONDS);
+  const control = (label: string, onPress: () => void) => (
+    <Button look="outlined" className="px-2.5" {...{ label, onPress }} />
+  );
+
+  return (
+    <Card className="overflow-hidden p-0">
+      <View className="h-1 bg-quiet">
+        <View className="h-1 bg-calm" style={{ width: `${share * 100}%` }} />
+      </View>
+      <View className="flex-row flex-wrap items-center gap-1.5 p-2 pl-3">
+        <View accessible role="timer" className="grow">
+          <Text variant="caption" tone="soft">
+            {t(isPaused ? 'workouts.rest.paused' : 'workouts.rest.title')}
+          </Text>
+          <Text variant="heading" tone="calm" tabular>
+            {showClock(face.secondsLeft)}
+          </Text>
+        </View>
+        {isPaused ? (
+          <Button
+            label={t('workouts.rest.resume')}
+            onPress={restClock.resume}
+          />
+        ) : (
+          <>
+            {control(t('workouts.rest.shorter', { seconds: STEP }), () =>
+              restClock.extend(-STEP)
+            )}
+            {control(t('workouts.rest.longer', { seconds: STEP }), () =>
+              restClock.extend(STEP)
+            )}
+          </>
+        )}
+        {control(t('workouts.rest.skip'), restClock.stop)}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { askFirst } from '@/components/ui/question.store';
+import { clearNotice, notify } from '@/components/ui/snackbar.store';
+import { useOnce } from '@/components/ui/use-once.hook';
+import { useLogbook } from '@/db/use-logbook.hook';
+import { usePreferences } from '@/lib/storage/preferences.store';
+import { restClock } from '../rest.clock';
+import { forgetTypedSets, readRow } from '../typed-sets.store';
+import { finishWorkout, removeWorkout } from '../workout.actions';
+import type { Workout } from '../workout.repository';
+
+function tidyUp() {
+  restClock.stop();
+  forgetTypedSets();
+  // An Undo still on offer would bring back sets of a workout that is over.
+  clearNotice();
+}
+
+/** The two ways in which a running workout ends. */
+export function useSessionEnd({ session: { id }, sets }: Workout) {
+  const { t } = useTranslation();
+  const { write } = useLogbook();
+  const { weightUnit } = usePreferences();
+
+  const finish = useOnce(async () => {
+    Keyboard.dismiss();
+    const rows = sets.map(set => ({ set, ...readRow(set, weightUnit) }));
+    if (rows.some(({ set, effort }) => set.done && !effort))
+      return notify(t('workouts.session.fixFirst'));
+    const goesAhead =
+      sets.some(set => set.done) ||
+      (await askFirst({
+        title: t('workouts.session.nothingTitle'),
+        message: t('workouts.session.nothingMessage'),
+        action: t('workouts.session.finish'),
+        destructive: false
+      }));
+    if (!goesAhead) return;
+
+    await write(async tx => {
+      for (const { set, effort, isEdited } of rows)
+        if (effort && isEdited) await tx.update('SetLog', set.id, effort);
+      await finishWorkout(tx, id);
+    });
+    tidyUp();
+    notify(t('workouts.session.finished'), {
+      label: t('workouts.session.view'),
+      onPress: () => router.navigate(`/workouts/history/${id}`)
+    });
+  });
+
+  const discard = useOnce(async () => {
+    const goesAhead = await askFirst({
+      title: t('workouts.session.discardTitle'),
+      message: t('workouts.session.discardMessage'),
+      action: t('common.discard')
+    });
+    if (!goesAhead) return;
+    await write(tx => removeWorkout(tx, id));
+    tidyUp();
+  });
+
+  return { finish, discard };
+}

@@ -1,0 +1,39 @@
+import { dayOf } from '@logbook/core/days';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import Play from 'lucide-react-native/icons/play';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/button';
+import { EmptyHint } from '@/components/ui/empty-hint';
+import { Screen } from '@/components/ui/screen';
+import { LogList } from '@/features/logs/components/log-list';
+import { showMonth } from '@/lib/format/date.format';
+import { useToday } from '@/lib/time/use-now.hook';
+import { HistoryRow } from '../components/history-row';
+import { useHistory, useStartWorkout } from '../hooks/use-workouts.hook';
+
+export function HistoryScreen() {
+  const { t } = useTranslation();
+  const today = useToday();
+  const page = useHistory();
+  const start = useStartWorkout();
+
+  return (
+    <Screen back scroll={false} title={t('workouts.history.title')}>
+      <LogList
+        page={page}
+        headingOf={({ startedAt }) => showMonth(dayOf(startedAt))}
+        totalOf={({ length }) => t('workouts.count', { count: length })}
+        renderRow={workout => <HistoryRow workout={workout} today={today} />}
+        empty={
+          <EmptyHint icon={History} hint={t('workouts.history.empty')}>
+            <Button
+              icon={Play}
+              label={t('workouts.history.start')}
+              onPress={start}
+            />
+          </EmptyHint>
+        }
+      />
+    </Screen>
+  );
+}
