@@ -5,6 +5,8 @@ import { addBaby, addBottle } from './support/baby';
 
 test.describe.configure({ timeout: 240_000 });
 
+const byline = email => `By ${email.split('@')[0]}`;
+
 async function caregivers(newDevice) {
   const [a, b] = [await newDevice(), await newDevice()];
   await Promise.all([a.start(), b.start()]);
@@ -29,7 +31,7 @@ test('acceptance 7: A sees B’s 120 ml bottle after a sync, with B as its autho
   await sync(b);
   await sync(a);
   await a.tab('Baby').click();
-  await expect(a.row(/120 ml/)).toContainText(`By ${emailB}`);
+  await expect(a.row(/120 ml/)).toContainText(byline(emailB));
 
   await a.press('Babies');
   await a.row(/Ada/).click();
@@ -94,7 +96,9 @@ test('a hidden section’s history, with a co-caregiver’s feeds, reaches a new
   await phone.leaveSettings();
   await phone.tab('Baby').click();
   await expect(phone.row(/50 ml/)).toContainText('By you');
-  await expect(phone.row(/6\d ml/).filter({ hasText: emailB })).toHaveCount(3);
+  await expect(
+    phone.row(/6\d ml/).filter({ hasText: byline(emailB) })
+  ).toHaveCount(3);
 });
 
 test('joining offers to switch a hidden section on, and a member can leave', async ({

@@ -23,7 +23,7 @@ export const sharing = {
     'The log is removed from your devices. {{email}} keeps all of it, your entries included.',
   youLeave: 'You leave {{name}}’s log, which {{email}} keeps.',
   othersLose: '{{emails}} will lose {{name}}’s log too.',
-  by: 'By {{email}}',
+  by: 'By {{name}}',
   byYou: 'By you',
   join: 'Join share',
   joinHint: 'Enter the code that the baby’s or person’s owner gave you.',

@@ -1,9 +1,12 @@
+import type { User } from '@logbook/core/accounts';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/db/use-logbook.hook';
 import { readKeeper } from '@/sync/keeper.repository';
 import { findScope, SYNC_TOPIC } from '@/sync/scope.repository';
 
 const topics = [SYNC_TOPIC];
+
+const shortName = ({ email }: User) => email.replace(/@.*/, '');
 
 /** Who has a baby or person, as of the last sync. Null if it never synced, undefined while loading. */
 export const useSharing = (subjectId: string) =>
@@ -34,6 +37,11 @@ export function useByline(subjectId: string) {
         ? t('sharing.byYou')
         : null;
     const author = others.find(({ id }) => id === authorId);
-    return author ? t('sharing.by', { email: author.email }) : null;
+    if (!author) return null;
+    // The short name leaves room for the note, unless another author has it too.
+    const name = shortName(author);
+    const isClear =
+      others.filter(other => shortName(other) === name).length === 1;
+    return t('sharing.by', { name: isClear ? name : author.email });
   };
 }
