@@ -7,7 +7,7 @@ import type { LayoutPort } from './layout-sync';
 import { createScheduler } from './scheduler';
 import { LEAVING_TOPIC } from './scope.repository';
 
-interface SyncState {
+interface SyncActivity {
   isSyncing: boolean;
   /** Why the last cycle failed, if it did. */
   failure: unknown;
@@ -15,7 +15,7 @@ interface SyncState {
   syncNow: () => Promise<void>;
 }
 
-const IDLE: SyncState = {
+const IDLE: SyncActivity = {
   isSyncing: false,
   failure: null,
   syncNow: async () => {}
@@ -33,7 +33,7 @@ export function startSync(
   isInView: () => boolean
 ) {
   let isStopped = false;
-  const report = (state: Partial<SyncState>) =>
+  const report = (state: Partial<SyncActivity>) =>
     void (isStopped || useSync.setState(state));
   const parts = {
     logbook,

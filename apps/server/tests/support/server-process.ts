@@ -11,9 +11,13 @@ const COMMAND = [
 
 /** Runs the real command. `ended` gives its exit code and all that it printed. */
 export function runCommand(args: string[], env: Record<string, string>) {
-  const { PATH, NODE_ENV } = process.env;
   const child = spawn(process.execPath, [...COMMAND, ...args], {
-    env: { PATH, NODE_ENV, PORT: '0', ...env }
+    env: {
+      PATH: process.env.PATH,
+      NODE_ENV: process.env.NODE_ENV,
+      PORT: '0',
+      ...env
+    }
   });
   let output = '';
   child.stdout.on('data', chunk => (output += chunk));
