@@ -1,0 +1,1 @@
+export { AddFoodScreen as default } from '@/features/nutrition/screens/add-food-screen';

@@ -1,0 +1,1 @@
+export { DrinksScreen as default } from '@/features/nutrition/screens/drinks-screen';

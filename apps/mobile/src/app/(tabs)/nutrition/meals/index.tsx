@@ -1,0 +1,1 @@
+export { MealSchedulesScreen as default } from '@/features/nutrition/screens/meal-schedules-screen';

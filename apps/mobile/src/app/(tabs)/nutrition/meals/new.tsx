@@ -1,0 +1,1 @@
+export { MealEditorScreen as default } from '@/features/nutrition/screens/meal-editor-screen';

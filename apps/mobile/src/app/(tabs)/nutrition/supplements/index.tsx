@@ -1,0 +1,1 @@
+export { SupplementsScreen as default } from '@/features/nutrition/screens/supplements-screen';

@@ -1,0 +1,78 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { RowCard } from '@/components/ui/card';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { SearchField } from '@/components/ui/text-field';
+import { useOnce } from '@/components/ui/use-once.hook';
+import type { Food } from '../food.utils';
+import { useFoods } from '../hooks/use-foods.hook';
+import { FoodRow, NoFoods } from './food-list';
+import { SavedFoodForm } from './saved-food-form';
+
+const MOST_SHOWN = 30;
+
+interface Props {
+  onPick: (food: Food) => void;
+  onClose: () => void;
+}
+
+/** A sheet in which one saved food is found, or made on the spot. */
+export function FoodPicker({ onPick, onClose }: Props) {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const [query, setQuery] = useState('');
+  const [creating, setCreating] = useState(false);
+  const foods = useFoods(query) ?? [];
+  const pick = useOnce(async (food: Food) => {
+    onPick(food);
+    onClose();
+  });
+
+  return (
+    <Sheet
+      open
+      title={t(`nutrition.foods.${creating ? 'add' : 'choose'}`)}
+      onClose={onClose}
+    >
+      {creating ? (
+        <SavedFoodForm
+          entry={null}
+          draftKey="nutrition/picked-food"
+          name={query}
+          onStored={onPick}
+          onSaved={onClose}
+        />
+      ) : (
+        // A sheet fits its content, and would jump with every letter typed.
+        <View className="gap-3" style={{ minHeight: height * 0.75 }}>
+          <SearchField
+            label={t('nutrition.foods.search')}
+            value={query}
+            onChange={setQuery}
+          />
+          <Button
+            look="outlined"
+            icon={Plus}
+            label={t('nutrition.foods.add')}
+            onPress={() => setCreating(true)}
+          />
+          {foods.length === 0 && <NoFoods query={query} />}
+          <RowCard>
+            {foods.slice(0, MOST_SHOWN).map(food => (
+              <FoodRow key={food.id} food={food} onPick={pick} />
+            ))}
+          </RowCard>
+          {foods.length > MOST_SHOWN && (
+            <Text variant="small" tone="soft" className="text-center">
+              {t('nutrition.foods.more')}
+            </Text>
+          )}
+        </View>
+      )}
+    </Sheet>
+  );
+}

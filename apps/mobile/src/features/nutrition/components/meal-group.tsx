@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Group, RowCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { dotted } from '@/lib/utils/list.utils';
+import {
+  showGrams,
+  showKcal,
+  showMacros,
+  totalOf,
+  type FoodLog,
+  type Meal
+} from '../food.utils';
+import { addToMeal } from '../hooks/use-viewed-day.hook';
+
+export function MealGroup({ meal, logs }: { meal: Meal; logs: FoodLog[] }) {
+  const { t } = useTranslation();
+  const title = t(`nutrition.meals.${meal}`);
+
+  return (
+    <View role="group" aria-label={title}>
+      <Group
+        title={title}
+        aside={logs.length > 1 && showKcal(totalOf(logs).kcal)}
+      >
+        <RowCard>
+          {logs.map(log => (
+            <ListRow
+              key={log.id}
+              title={log.name}
+              detail={dotted(showGrams(log.grams), showMacros(log))}
+              value={showKcal(log.kcal)}
+              onPress={() => router.navigate(`/nutrition/entry/${log.id}`)}
+            />
+          ))}
+          <Button
+            look="bare"
+            icon={Plus}
+            label={t(`nutrition.addTo.${meal}`)}
+            className="justify-start"
+            onPress={() => addToMeal('/nutrition/add', meal)}
+          />
+        </RowCard>
+      </Group>
+    </View>
+  );
+}

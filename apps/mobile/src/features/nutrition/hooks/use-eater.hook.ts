@@ -1,0 +1,34 @@
+import { ME } from '@logbook/core/ids';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { useSubjects } from '@/features/subjects/hooks/use-subjects.hook';
+import { useStored } from '@/lib/storage/stored-value';
+import { useIsVisible } from '@/sections/hooks/use-sections.hook';
+import { remembered } from '@/sections/remembered';
+import { peoplePart } from '../nutrition.section';
+
+/** Me, or a tracked person. */
+export interface Eater {
+  id: string;
+  name: string;
+}
+
+export const chosenEaterId = remembered(
+  'nutrition/eater',
+  z.string().catch(ME)
+);
+
+/** Me, then the people unless they are hidden. Undefined while they load. */
+export function useEaters(): Eater[] | undefined {
+  const { t } = useTranslation();
+  const people = useSubjects('person');
+  const me = { id: ME, name: t('nutrition.me') };
+  return useIsVisible(peoplePart) ? people && [me, ...people] : [me];
+}
+
+/** Whose log is in view: the one chosen last, or Me while that person is hidden or gone. */
+export function useEater() {
+  const eaters = useEaters();
+  const chosenId = useStored(chosenEaterId);
+  return eaters?.find(({ id }) => id === chosenId) ?? eaters?.[0];
+}

@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { SearchField } from '@/components/ui/text-field';
+import { showDay } from '@/lib/format/date.format';
+import { useStored } from '@/lib/storage/stored-value';
+import { dotted } from '@/lib/utils/list.utils';
+import { FoodList } from '../components/food-list';
+import { prefillFromFood } from '../food-prefill';
+import { useEater } from '../hooks/use-eater.hook';
+import { openFoodEntry } from '../hooks/use-new-entry.hook';
+import { chosenMeal, useViewedDay } from '../hooks/use-viewed-day.hook';
+
+export function AddFoodScreen() {
+  const { t } = useTranslation();
+  const eater = useEater();
+  const { day, today } = useViewedDay();
+  const meal = useStored(chosenMeal);
+  const [query, setQuery] = useState('');
+  if (!eater) return null;
+
+  return (
+    <Screen
+      back
+      scroll={false}
+      title={t('nutrition.entry.add')}
+      subtitle={dotted(
+        eater.name,
+        showDay(day, today),
+        t(`nutrition.meals.${meal}`)
+      )}
+      toolbar={
+        <SearchField
+          label={t('nutrition.foods.search')}
+          value={query}
+          onChange={setQuery}
+        />
+      }
+      footer={
+        <>
+          {/* While searching, the keyboard leaves little room for results. */}
+          {!query && (
+            <View className="flex-row gap-2">
+              <Button
+                look="outlined"
+                icon={ScanBarcode}
+                label={t('nutrition.scan.title')}
+                className="flex-1 px-2"
+                onPress={() => router.navigate('/nutrition/scan')}
+              />
+              <Button
+                look="outlined"
+                icon={ClipboardList}
+                label={t('nutrition.schedules.title')}
+                className="flex-1 px-2"
+                onPress={() => router.navigate('/nutrition/meals')}
+              />
+            </View>
+          )}
+          <Button
+            icon={PencilLine}
+            label={t('nutrition.entry.manually')}
+            onPress={() =>
+              openFoodEntry(eater.id, { source: 'manual', name: query })
+            }
+          />
+        </>
+      }
+    >
+      <FoodList
+        query={query}
+        onPick={food => openFoodEntry(eater.id, prefillFromFood(food))}
+      />
+    </Screen>
+  );
+}
