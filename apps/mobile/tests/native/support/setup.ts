@@ -22,6 +22,12 @@ jest.mock('expo-audio', () => {
   const player = { seekTo: jest.fn(), play: jest.fn(), pause: jest.fn() };
   return { setAudioModeAsync: jest.fn(), createAudioPlayer: () => player };
 });
+for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  jest.doMock(
+    `@react-native-community/datetimepicker/src/specs/NativeModule${picker}Picker`,
+    () => ({})
+  );
+}
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications/build/Notifications.types'),

@@ -1,0 +1,54 @@
+import { expect, jest, test } from '@jest/globals';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { createMemoryServer } from '../support/memory-api';
+import { mmkvContents } from '../support/mmkv';
+import { SAMPLE_IDS } from '../support/samples';
+import { bottle, newDevice } from '../support/synced-device';
+import { fillPhone, launch, press, settle } from './support/app';
+
+const mockKeychain = new Map();
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async key => mockKeychain.get(key) ?? null,
+  setItemAsync: async (key, value) => void mockKeychain.set(key, value),
+  deleteItemAsync: async key => void mockKeychain.delete(key)
+}));
+jest.mock('expo-network', () => ({
+  useNetworkState: () => ({ isConnected: true }),
+  addNetworkStateListener: () => ({ remove() {} })
+}));
+
+test('a phone keeps its token in the keychain, and syncs when pulled down', async () => {
+  const server = createMemoryServer();
+  const other = await newDevice(server, 'a@example.com');
+  globalThis.fetch = async (url, { headers, body }) => {
+    const api = server.apiFor(headers.authorization?.split(' ')[1]);
+    const answer = await api[url.split('/').at(-1)](JSON.parse(body));
+    return { ok: true, status: 200, text: async () => JSON.stringify(answer) };
+  };
+
+  await fillPhone();
+  await launch('/settings/account');
+  const typed = {
+    'E-mail': 'a@example.com',
+    Password: 'a long password',
+    Server: 'logbook.example.org'
+  };
+  for (const [label, text] of Object.entries(typed))
+    fireEvent.changeText(screen.getByLabelText(label), text);
+  await press('button', 'Sign in');
+  expect(await screen.findByText('Nothing waiting')).toBeOnTheScreen();
+  const token = [...mockKeychain.values()][0].split(' ').at(-1);
+  expect([...mmkvContents.values()].join()).not.toContain(token);
+
+  await launch('/baby');
+  await other.sync();
+  await other.save('BabyEvent', bottle(SAMPLE_IDS.baby, 95));
+  await other.sync();
+  expect(screen.queryByText('Bottle · 95 ml')).toBeNull();
+  await act(async () =>
+    screen.UNSAFE_getByType(RefreshControl).props.onRefresh()
+  );
+  await settle();
+  expect(screen.getByText('Bottle · 95 ml')).toBeOnTheScreen();
+});
