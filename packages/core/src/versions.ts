@@ -25,6 +25,18 @@ export function scopeOf(type: string, record: AnyRecord): string {
     : ACCOUNT_SCOPE;
 }
 
+/** What any record type is called, also one of a newer app. */
+export const TYPE_NAME = /^[A-Z]\w{0,63}$/;
+
+export const MAX_DEPTH = 16;
+
+/** Unknown fields are kept whatever they hold, so their nesting needs a bound. */
+export const isTooDeep = (value: unknown, depth = 0): boolean =>
+  typeof value === 'object' &&
+  value !== null &&
+  (depth === MAX_DEPTH ||
+    Object.values(value).some(inner => isTooDeep(inner, depth + 1)));
+
 type RecordSchema = z.ZodType<AnyRecord>;
 
 /** Makes a `parseRecord` whose schemas have been through `prepare`, such as a compiler. */

@@ -1,8 +1,12 @@
 import { fitsScope, type Refusal } from '@logbook/core/sync';
-import { createRecordParser, type Version } from '@logbook/core/versions';
+import {
+  createRecordParser,
+  isTooDeep,
+  MAX_DEPTH,
+  TYPE_NAME,
+  type Version
+} from '@logbook/core/versions';
 import * as z from 'zod';
-
-const MAX_DEPTH = 16;
 
 /** A valid record of a request, and its place there. */
 export interface Change extends Version {
@@ -13,17 +17,11 @@ export interface Change extends Version {
 const parseRecord = createRecordParser(z.compile);
 const envelopeSchema = z.compile(
   z.object({
-    type: z.string().regex(/^[A-Z]\w{0,63}$/),
+    type: z.string().regex(TYPE_NAME),
     scope: z.string().regex(/^(account|[0-9a-f-]{36})$/),
     record: z.unknown()
   })
 );
-
-const isTooDeep = (value: unknown, depth = 0): boolean =>
-  typeof value === 'object' &&
-  value !== null &&
-  (depth === MAX_DEPTH ||
-    Object.values(value).some(inner => isTooDeep(inner, depth + 1)));
 
 const describe = ({ issues }: z.ZodError) =>
   issues
