@@ -5,6 +5,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { QuestionDialog } from '@/components/ui/question-dialog';
 import { SheetLayer } from '@/components/ui/sheet-frame';
+import { FollowUpGate } from '@/features/backup/components/follow-up-gate';
 import { FirstRunScreen } from '@/features/onboarding/screens/first-run-screen';
 import { useStored } from '@/lib/storage/stored-value';
 import { SectionKeeper } from '@/sections/components/section-keeper';
@@ -37,11 +38,13 @@ export function AppRoot() {
       <SchemeProvider>
         <RegistryContext value={REGISTRY}>
           <LogbookProvider>
-            <SyncProvider>
-              <SheetLayer>
-                {(fontsLoaded || !!fontError) && <Screens />}
-              </SheetLayer>
-            </SyncProvider>
+            <FollowUpGate>
+              <SyncProvider>
+                <SheetLayer>
+                  {(fontsLoaded || !!fontError) && <Screens />}
+                </SheetLayer>
+              </SyncProvider>
+            </FollowUpGate>
             <QuestionDialog />
           </LogbookProvider>
         </RegistryContext>

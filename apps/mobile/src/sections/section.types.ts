@@ -48,6 +48,8 @@ export interface Section extends Switchable {
   placement: 'tab' | 'more';
   parts: Part[];
   pages?: SharedPage[];
+  /** What its entries can point at that is in code, so that an export can name it. */
+  builtIns?: () => { id: string; name: string }[];
 }
 
 /** Every section, in the default order. */

@@ -16,6 +16,8 @@ export interface LayoutPort {
 }
 
 const [SWITCH, ORDER] = ['SectionSwitch', 'SectionOrder'];
+/** The record types that carry the layout, which are settings rather than data. */
+export const LAYOUT_TYPES = [SWITCH, ORDER];
 const ORDER_ID = fixedId('layout', 0);
 const MOST_SWITCHES = 500;
 

@@ -1,6 +1,7 @@
 import Smile from 'lucide-react-native/icons/smile';
 import { t } from '@/i18n';
 import type { Section } from '@/sections/section.types';
+import { standardTags } from './standard-tags';
 
 export const moodSection: Section = {
   key: 'mood',
@@ -13,5 +14,6 @@ export const moodSection: Section = {
     { type: 'Tag' },
     { type: 'TagGroup' }
   ],
+  builtIns: standardTags,
   parts: []
 };

@@ -1,6 +1,7 @@
 export { account } from './account';
 export { ai } from './ai';
 export { baby } from './baby';
+export { backup } from './backup';
 export { common } from './common';
 export { exercises } from './exercises';
 export { mood } from './mood';

@@ -7,6 +7,7 @@ import { CheckRow } from '@/components/ui/check-row';
 import { Icon } from '@/components/ui/icon';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { RestoreButton } from '@/features/backup/components/restore-button';
 import { useSections } from '@/sections/hooks/use-sections.hook';
 import { isOn, withSwitch } from '@/sections/layout';
 import { firstRunDone, storedLayout } from '@/sections/layout.store';
@@ -47,6 +48,7 @@ export function FirstRunScreen() {
             label={t('settings.continue')}
             onPress={() => firstRunDone.set(true)}
           />
+          <RestoreButton onRestored={() => firstRunDone.set(true)} />
         </>
       }
     >

@@ -10,6 +10,7 @@ import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
 import { AccountGroup } from '@/features/account/components/account-group';
 import { AiSettings } from '@/features/ai/components/ai-settings';
+import { DataRow } from '@/features/backup/components/data-row';
 import { unitName } from '@/lib/format/number.format';
 import {
   changePreferences,
@@ -31,6 +32,7 @@ export function SettingsScreen() {
       <Group title={t('settings.logbook')}>
         <RowCard>
           <SectionsRow />
+          <DataRow />
         </RowCard>
       </Group>
 

@@ -1,0 +1,50 @@
+import { dayOf } from '@logbook/core/days';
+import { useState } from 'react';
+import { causeOf } from '@/components/ui/failure.utils';
+import { useOnce } from '@/components/ui/use-once.hook';
+import { useLogbook } from '@/db/use-logbook.hook';
+import { t } from '@/i18n';
+import { saveFile } from '@/lib/platform/files';
+import { useRegistry } from '@/sections/hooks/use-sections.hook';
+import { FORMAT } from '../backup-format';
+import { exportBackup } from '../export-backup';
+import { exportCsv } from '../export-csv';
+
+type Export =
+  | { step: 'idle' | 'done' }
+  | { step: 'working'; share: number }
+  | { step: 'failed'; message: string };
+
+/** Saves the backup or one log, and says how that is going. */
+export function useExport() {
+  const logbook = useLogbook();
+  const registry = useRegistry();
+  const [state, setState] = useState<Export>({ step: 'idle' });
+  const onProgress = (share: number) => setState({ step: 'working', share });
+
+  const save = useOnce((...[name, kind, fill]: Parameters<typeof saveFile>) => {
+    onProgress(0);
+    return saveFile(`${name}-${dayOf(Date.now())}`, kind, fill).then(
+      () => setState({ step: 'done' }),
+      (error: unknown) =>
+        setState({
+          step: 'failed',
+          message: t('backup.exportFailed', { cause: causeOf(error) })
+        })
+    );
+  });
+
+  return {
+    state,
+    saveBackup: () =>
+      save(FORMAT, 'json', write =>
+        exportBackup(logbook, registry, write, onProgress)
+      ),
+    saveCsv: (key: string, type: Parameters<typeof exportCsv>[2]) =>
+      save(key, 'csv', async write =>
+        write(await exportCsv(logbook, registry, type))
+      )
+  };
+}
+
+export type Exporting = ReturnType<typeof useExport>;

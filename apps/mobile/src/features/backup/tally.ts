@@ -1,0 +1,88 @@
+import { isRecordType, RECORD_TYPES } from '@logbook/core/records';
+import type { AnyRecord, Version } from '@logbook/core/versions';
+import type { Db } from '@/db/connection.types';
+import { recordTables } from '@/db/schema/records.schema';
+import { groupBy, sumOf } from '@/lib/utils/list.utils';
+import { summariseKept, whereKept } from '@/sections/kept.repository';
+import { recordsOf } from '@/sections/layout';
+import type { Registry, Section } from '@/sections/section.types';
+import { countByType } from './holdings.repository';
+
+export interface SectionCount {
+  section: Section;
+  /** What the user would call entries. */
+  entries: number;
+  /** Those and all that goes with them, such as sets, tags and saved foods. */
+  records: number;
+}
+
+/** What a logbook or a file holds, in counts only. */
+export interface Tally {
+  sections: SectionCount[];
+  /** Records that several sections use and none keeps: the user's own exercises. */
+  shared: number;
+  /** Records of types that only a newer app knows. */
+  unknown: number;
+}
+
+function countOutside(
+  registry: Registry,
+  counts: { type: string; count: number }[]
+) {
+  const kept = registry.flatMap(recordsOf).map(({ type }) => type);
+  const shared: string[] = RECORD_TYPES.filter(type => !kept.includes(type));
+  const among = (test: (type: string) => boolean) =>
+    sumOf(counts, ({ type, count }) => (test(type) ? count : 0));
+  return {
+    shared: among(type => shared.includes(type)),
+    unknown: among(type => !isRecordType(type))
+  };
+}
+
+export async function countSection(
+  db: Db,
+  section: Section
+): Promise<SectionCount> {
+  let records = 0;
+  for (const kept of recordsOf(section))
+    records += await db.$count(recordTables[kept.type], whereKept(kept));
+  const { count } = await summariseKept(db, recordsOf(section));
+  return { section, entries: count, records };
+}
+
+export const tallyLogbook = async (
+  db: Db,
+  registry: Registry
+): Promise<Tally> => ({
+  sections: await Promise.all(registry.map(one => countSection(db, one))),
+  ...countOutside(registry, await countByType(db))
+});
+
+const matches = (record: AnyRecord, match: object = {}) =>
+  Object.entries(match).every(([field, value]) => record[field] === value);
+
+export function tallyVersions(versions: Version[], registry: Registry): Tally {
+  const byType = groupBy(versions, ({ type }) => type);
+  const count = (type: string, match: object | undefined) =>
+    sumOf(byType.get(type) ?? [], ({ record }) => +matches(record, match));
+
+  return {
+    sections: registry.map(section => ({
+      section,
+      entries: sumOf(recordsOf(section), ({ type, match, entry }) =>
+        entry ? count(type, { ...match, ...entry.match }) : 0
+      ),
+      records: sumOf(recordsOf(section), kept => count(kept.type, kept.match))
+    })),
+    ...countOutside(
+      registry,
+      [...byType].map(([type, group]) => ({ type, count: group.length }))
+    )
+  };
+}
+
+export const entriesIn = ({ sections }: Tally) =>
+  sumOf(sections, ({ entries }) => entries);
+
+export const recordsIn = ({ sections, shared, unknown }: Tally) =>
+  sumOf(sections, ({ records }) => records) + shared + unknown;

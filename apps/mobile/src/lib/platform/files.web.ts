@@ -1,0 +1,28 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type * as Native from './files';
+
+const TYPES = { json: 'application/json', csv: 'text/csv' };
+const DOWNLOAD_STARTS_WITHIN_MS = 60_000;
+
+/** A browser downloads the file. */
+export const saveFile: typeof Native.saveFile = async (name, kind, fill) => {
+  const pieces: Blob[] = [];
+  await fill(text => pieces.push(new Blob([text])));
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob(pieces, { type: TYPES[kind] }));
+  link.download = `${name}.${kind}`;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_STARTS_WITHIN_MS);
+};
+
+export const pickFile: typeof Native.pickFile = async () => {
+  const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];
+  if (!asset?.file) return null;
+  const { file, uri } = asset;
+  return {
+    name: file.name,
+    size: file.size,
+    text: () => file.text(),
+    release: () => URL.revokeObjectURL(uri)
+  };
+};
