@@ -60,7 +60,7 @@ export function askCoach(chat: ChatMessage[], text: string) {
   return ask('POST /ai/coach', { messages }, coachReplySchema);
 }
 
-export type FailureKind = keyof typeof texts.failure;
+type FailureKind = keyof typeof texts.failure;
 
 export const failureKind = (error: unknown) =>
   (error instanceof ApiError && error.code in texts.failure

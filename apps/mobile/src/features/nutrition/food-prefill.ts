@@ -1,3 +1,4 @@
+import type { FoodDraft } from '@logbook/core/ai';
 import { productSchema, type Product } from '@logbook/core/products';
 import { recordSchemas } from '@logbook/core/records';
 import * as z from 'zod';
@@ -35,6 +36,16 @@ export const prefillFromScan = (
     grams: product.servingG,
     per100: byNutrient(name => product[`${name}100`]),
     credit: product.credit
+  })
+});
+
+export const prefillFromEstimate = (draft: FoodDraft): Prefill => ({
+  source: 'ai',
+  name: draft.name,
+  grams: draft.grams,
+  per100: byNutrient(name => {
+    const inPortion = draft[name];
+    return inPortion && (inPortion * 100) / draft.grams;
   })
 });
 

@@ -3,6 +3,7 @@ import { LIST_LENGTH, recordSchemas } from '@logbook/core/records';
 import type { Unit } from '@logbook/core/units';
 import { randomUUID } from 'expo-crypto';
 import * as z from 'zod';
+import type { Accepted } from '@/features/ai/suggestions.repository';
 import type { Exercise } from '@/features/exercises/exercise.utils';
 import { typedNumber } from '@/lib/format/number.format';
 import { explainIssue, numberInput } from '@/lib/forms/input-rules';
@@ -41,15 +42,20 @@ export function itemDraft(
 
 export type ItemDraft = ReturnType<typeof itemDraft>;
 
-export const newItemDraft = (exercise: Exercise, unit: Unit) =>
+export const newItemDraft = (
+  exercise: Exercise,
+  unit: Unit,
+  suggested?: Accepted
+) =>
   itemDraft(
     {
       exerciseId: exercise.id,
       order: 0,
-      targetSets: USUAL_SETS,
-      targetReps: exercise.kind === 'timed' ? 0 : USUAL_REPS,
+      targetSets: suggested?.sets ?? USUAL_SETS,
+      targetReps:
+        exercise.kind === 'timed' ? 0 : (suggested?.reps ?? USUAL_REPS),
       targetWeightKg: 0,
-      targetSeconds: null
+      targetSeconds: suggested?.seconds ?? null
     },
     exercise,
     unit,

@@ -52,7 +52,7 @@ export const ai = {
     question: 'What did you do?',
     example: '45 minutes of moderate weight training',
     action: 'Estimate',
-    kcal: 'Calories used',
+    kcal: 'Calories burned',
     unit: 'kcal'
   },
   suggest: {

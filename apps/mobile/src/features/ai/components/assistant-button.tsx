@@ -64,7 +64,6 @@ function QuestionForm<Answer>({
 
 interface Props<Answer> extends Asking<Answer> {
   answerSchema: z.ZodType<Answer>;
-  className?: string;
   /** Takes the answer to a form of the caller's own, which shows the notice. */
   onAnswer?: (answer: Answer) => void;
   /** Or shows it in the sheet as a draft, until `finish` is called. */
@@ -74,7 +73,6 @@ interface Props<Answer> extends Asking<Answer> {
 /** A button that opens an assistant in a sheet. Nothing while AI is off. */
 export function AssistantButton<Answer>({
   answerSchema,
-  className,
   onAnswer,
   children,
   ...asking
@@ -102,7 +100,6 @@ export function AssistantButton<Answer>({
       <Button
         look="outlined"
         icon={Sparkles}
-        className={className}
         label={title}
         onPress={() => setOpen(true)}
       />

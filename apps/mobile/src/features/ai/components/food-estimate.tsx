@@ -5,7 +5,6 @@ import { AssistantButton } from './assistant-button';
 
 interface Props {
   memoryKey: MemoryKey;
-  className?: string;
   /** Opens the draft in a form that shows `AiNotice`. */
   onAnswer: (draft: FoodDraft) => void;
 }

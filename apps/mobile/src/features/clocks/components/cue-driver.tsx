@@ -19,7 +19,7 @@ interface Props<Plan> {
 /** Gives a clock's cues and keeps the screen on while it runs. Unmounted, it is silent at once. */
 export function CueDriver<Plan>({ clock, scriptOf }: Props<Plan>) {
   const [isRunning, setIsRunning] = useState(false);
-  const readScript = useEffectEvent(scriptOf);
+  const readScript = useEffectEvent((plan: Plan) => scriptOf(plan));
 
   useEffect(() => {
     let before = faceOf(clock, Date.now());

@@ -8,11 +8,12 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/text-field';
+import { FoodEstimate } from '@/features/ai/components/food-estimate';
 import { showDay } from '@/lib/format/date.format';
 import { useStored } from '@/lib/storage/stored-value';
 import { dotted } from '@/lib/utils/list.utils';
 import { FoodList } from '../components/food-list';
-import { prefillFromFood } from '../food-prefill';
+import { prefillFromEstimate, prefillFromFood } from '../food-prefill';
 import { useEater } from '../hooks/use-eater.hook';
 import { openFoodEntry } from '../hooks/use-new-entry.hook';
 import { chosenMeal, useViewedDay } from '../hooks/use-viewed-day.hook';
@@ -45,6 +46,14 @@ export function AddFoodScreen() {
       footer={
         <>
           {/* While searching, the keyboard leaves little room for results. */}
+          {!query && (
+            <FoodEstimate
+              memoryKey={`nutrition/estimate/${eater.id}`}
+              onAnswer={draft =>
+                openFoodEntry(eater.id, prefillFromEstimate(draft))
+              }
+            />
+          )}
           {!query && (
             <View className="flex-row gap-2">
               <Button

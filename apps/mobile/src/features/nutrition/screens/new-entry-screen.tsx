@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/card';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { Toggle } from '@/components/ui/toggle';
+import { AiNotice } from '@/features/ai/components/ai-notice';
 import { useStored } from '@/lib/storage/stored-value';
 import { EntryPage } from '../components/entry-page';
 import { BarcodeField } from '../components/food-fields';
@@ -68,7 +69,7 @@ function NewEntry({ eater, foods }: { eater: Eater; foods: Food[] }) {
       title={t('nutrition.entry.new')}
       eater={eater}
       form={form}
-      lead={scanResult}
+      lead={prefill.source === 'ai' ? <AiNotice /> : scanResult}
     >
       {!prefill.foodId && (
         <View className="flex-row items-center">

@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useLogbook } from '@/db/use-logbook.hook';
+import { ExerciseSuggestions } from '@/features/ai/components/exercise-suggestions';
 import { ExercisePicker } from '@/features/exercises/components/exercise-picker';
 import type { Exercises } from '@/features/exercises/exercise.repository';
 import { useDeleteWithUndo } from '@/features/logs/hooks/use-delete-with-undo.hook';
@@ -133,6 +134,15 @@ export function ScheduleEditor({ schedule, exercises }: Props) {
           icon={Plus}
           label={t('exercises.choose')}
           onPress={() => setPicking(true)}
+        />
+        <ExerciseSuggestions
+          memoryKey={`workouts/suggestions/${schedule?.id ?? 'new'}`}
+          onAdd={added =>
+            setItems([
+              ...items,
+              ...added.map(one => newItemDraft(one.exercise, weightUnit, one))
+            ])
+          }
         />
         <ErrorLine error={form.errorAt('items')} />
       </Group>

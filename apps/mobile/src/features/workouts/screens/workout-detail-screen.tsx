@@ -8,6 +8,8 @@ import { Group, RowCard } from '@/components/ui/card';
 import { EmptyHint } from '@/components/ui/empty-hint';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
+import { useLogbook } from '@/db/use-logbook.hook';
+import { ActivityEstimate } from '@/features/ai/components/activity-estimate';
 import { useExercises } from '@/features/exercises/hooks/use-exercises.hook';
 import { EntrySheet } from '@/features/logs/components/entry-sheet';
 import { useDeleteWithUndo } from '@/features/logs/hooks/use-delete-with-undo.hook';
@@ -33,6 +35,7 @@ import {
 export function WorkoutDetailScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
+  const { write } = useLogbook();
   const today = useToday();
   const { weightUnit } = usePreferences();
   const workout = useWorkout(id);
@@ -67,6 +70,12 @@ export function WorkoutDetailScreen() {
         ms={lengthOf(session)}
         kcal={session.activityKcal}
         {...totalsOf(sets)}
+      />
+      <ActivityEstimate
+        memoryKey={`workouts/estimate/${id}`}
+        save={activityKcal =>
+          write(tx => tx.update('Session', id, { activityKcal }))
+        }
       />
       {sets.length === 0 && (
         <EmptyHint icon={Dumbbell} hint={t('workouts.history.noSets')} />
