@@ -42,6 +42,8 @@ jest.mock('expo-notifications', () => ({
   dismissNotificationAsync: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} }))
 }));
+// Nothing here is laid out, so Skia is never asked to paint.
+jest.mock('@/features/charts/skia-parts', () => ({}));
 jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
   isLoaded: () => true

@@ -1,0 +1,1 @@
+export { Skia, SkiaPictureView } from '@shopify/react-native-skia/lib/module';
