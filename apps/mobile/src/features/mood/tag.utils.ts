@@ -1,3 +1,4 @@
+import { nameField, positionField } from '@logbook/core/fields';
 import type { RecordMeta } from '@logbook/core/records';
 import type { Row } from '@/db/schema/records.schema';
 import { t } from '@/i18n';
@@ -48,5 +49,23 @@ export const showTags = (tagSet: TagSet, ids: string[]) =>
     .map(({ name }) => name)
     .join(', ');
 
-export const isStandardGroup = (id: string) =>
-  standardGroups().some(group => group.id === id);
+/** A standard tag or group can be changed, but not deleted. */
+export const isStandard = (id: string) =>
+  [...standardTags(), ...standardGroups()].some(item => item.id === id);
+
+/** The place of a new group: after all the others. */
+export const nextOrder = ({ groups }: TagSet) =>
+  Math.min((groups.at(-1)?.order ?? 0) + 1, positionField.maxValue ?? Infinity);
+
+type Named = { name: string };
+
+/** A name that no other item has. Two that sync has brought together may keep theirs. */
+export const unusedName = (items: Named[], own?: Named) =>
+  nameField.refine(
+    name =>
+      name === own?.name ||
+      !items.some(
+        item => item !== own && item.name.toLowerCase() === name.toLowerCase()
+      ),
+    { error: () => t('mood.tags.taken') }
+  );

@@ -10,9 +10,9 @@ export const mood = {
   mood: 'Mood',
   energy: 'Energy',
   energyOptional: 'Energy (optional)',
-  clearEnergy: 'Clear energy',
   clear: 'Clear',
   chooseMood: 'Choose a mood.',
+  notSaved: 'Not saved yet. Check the marked field above.',
   score: '{{score, number}} · {{name}}',
   energyOf: 'Energy {{score, number}}',
   moods: {
@@ -46,8 +46,8 @@ export const mood = {
     choose: '{{field}}: any date',
     unset: 'Clear date: {{field}}',
     backwards: 'This is before the first date.',
-    lowest: { mood: 'Lowest mood', energy: 'Lowest energy' },
-    highest: { mood: 'Highest mood', energy: 'Highest energy' },
+    min: { mood: 'Lowest mood', energy: 'Lowest energy' },
+    max: { mood: 'Highest mood', energy: 'Highest energy' },
     anyTag: 'With any of these tags',
     since: 'From {{date}}',
     until: 'Until {{date}}'
@@ -59,31 +59,34 @@ export const mood = {
     calendar: 'Mood calendar',
     day: '{{day}}: {{mood}}',
     weekly: { mood: 'Mood by week', energy: 'Energy by week' },
-    average: 'Weekly average',
+    average: 'Averages',
+    averages: {
+      mood: 'Average mood, out of 5',
+      energy: 'Average energy, out of 5'
+    },
     week: 'Week of {{date}}: {{average}}',
-    noAverage: 'none',
     noEnergy: 'No energy scores in this range'
   },
   tags: {
     title: 'Tags',
     manage: 'Edit tags',
-    add: 'Add tag',
-    edit: 'Edit tag',
-    addGroup: 'Add group',
-    editGroup: 'Edit group',
+    add: { Tag: 'Add tag', TagGroup: 'Add group' },
+    edit: { Tag: 'Edit tag', TagGroup: 'Edit group' },
     editNamed: 'Edit {{name}}',
     editNamedGroup: 'Edit group {{name}}',
     hide: 'Hide {{name}}',
     show: 'Show {{name}}',
     hidden: 'Hidden',
-    hint: 'A hidden tag is no longer offered, and stays on the entries that have it.',
+    hint: 'Tap a tag to rename it or move it to another group. A hidden tag is no longer offered, and stays on the entries that have it.',
     group: 'Group',
     ungrouped: 'Ungrouped',
     emptyGroup: 'No tags in this group yet.',
     addTo: 'Add tag to {{name}}',
     taken: 'This name is already in use.',
-    deleted: 'Tag deleted.',
-    groupDeleted: 'Group deleted. Its tags were kept.'
+    deleted: {
+      Tag: 'Tag deleted.',
+      TagGroup: 'Group deleted. Its tags were kept.'
+    }
   },
   standardGroups: {
     feelings: 'Feelings',

@@ -4,7 +4,7 @@ export const weight = {
   add: 'Add weight',
   edit: 'Edit weight',
   field: 'Weight',
-  empty: 'Add your weight to see how it changes over time.',
+  empty: 'Add your weight to see how it changes.',
   latest: 'Latest',
   change: '{{change}} since {{date}}',
   unchanged: 'No change since {{date}}',

@@ -1,7 +1,8 @@
+import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { Group } from '@/components/ui/card';
 import { DayField } from '@/components/ui/date-field';
 import { Screen } from '@/components/ui/screen';
@@ -28,6 +29,8 @@ function MoodEditor({ day, tagSet }: { day: MoodDay; tagSet: TagSet }) {
   const tags = tagSet.tags.filter(
     ({ id, hidden }) => !hidden || onEntry.includes(id)
   );
+  // Save is pinned, so the field at fault may be scrolled out of sight.
+  const failure = form.hasErrors ? t('mood.notSaved') : form.failure;
 
   return (
     <Screen
@@ -44,7 +47,7 @@ function MoodEditor({ day, tagSet }: { day: MoodDay; tagSet: TagSet }) {
           />
         )
       }
-      footer={<SaveBar form={form} />}
+      footer={<SaveBar form={{ ...form, failure }} />}
     >
       <DayField
         label={t('common.date')}
@@ -61,6 +64,11 @@ function MoodEditor({ day, tagSet }: { day: MoodDay; tagSet: TagSet }) {
       <Group title={t('mood.tags.title')}>
         <View className="gap-4">
           <TagChips tagSet={{ ...tagSet, tags }} {...form.bind('tagIds')} />
+          <Button
+            look="outlined"
+            label={t('mood.tags.manage')}
+            onPress={() => router.navigate('/mood/tags')}
+          />
         </View>
       </Group>
     </Screen>

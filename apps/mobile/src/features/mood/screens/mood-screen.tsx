@@ -1,8 +1,13 @@
+import { router } from 'expo-router';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
+import Tags from 'lucide-react-native/icons/tags';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Group, RowCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { useRead } from '@/db/use-logbook.hook';
 import { showFullDay } from '@/lib/format/date.format';
@@ -15,6 +20,11 @@ import { NO_FILTER } from '../mood-filter';
 import { listEntries } from '../mood.repository';
 
 const LATEST = 4;
+const PAGES = [
+  ['journal', NotebookText],
+  ['trends', ChartColumn],
+  ['tags', Tags]
+] as const;
 
 export function MoodScreen() {
   const { t } = useTranslation();
@@ -44,6 +54,16 @@ export function MoodScreen() {
       {latest && tagSet && (
         <>
           <TodayCard entry={todays} tagSet={tagSet} />
+          <RowCard>
+            {PAGES.map(([page, icon]) => (
+              <ListRow
+                key={page}
+                icon={icon}
+                title={t(`mood.${page}.title`)}
+                onPress={() => router.navigate(`/mood/${page}`)}
+              />
+            ))}
+          </RowCard>
           {earlier.length > 0 && (
             <Group title={t('mood.recent')}>
               <RowCard>

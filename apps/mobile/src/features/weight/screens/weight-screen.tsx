@@ -14,6 +14,7 @@ import { showMeasure } from '@/lib/format/number.format';
 import { usePreferences } from '@/lib/storage/preferences.store';
 import { useToday } from '@/lib/time/use-now.hook';
 import { WeightForm } from '../components/weight-form';
+import { useWeightTrend, WeightSummary } from '../components/weight-summary';
 import { listWeights } from '../weight.repository';
 
 export function WeightScreen() {
@@ -21,6 +22,7 @@ export function WeightScreen() {
   const today = useToday();
   const { weightUnit } = usePreferences();
   const sheet = useEntrySheet('weight/entry');
+  const trend = useWeightTrend();
   const page = usePagedRead(
     { key: ['weights'], topics: ['WeightLog'] },
     listWeights
@@ -35,18 +37,25 @@ export function WeightScreen() {
         <Button icon={Plus} label={t('weight.add')} onPress={sheet.add} />
       }
     >
-      <LogList
-        page={page}
-        empty={<EmptyHint icon={Weight} hint={t('weight.empty')} />}
-        headingOf={({ date }) => showMonth(date)}
-        renderRow={({ id, date, kg }) => (
-          <ListRow
-            title={showMeasure(kg, weightUnit)}
-            value={showDay(date, today)}
-            onPress={() => sheet.edit(id)}
-          />
-        )}
-      />
+      {trend && (
+        <LogList
+          header={
+            trend.days.length ? (
+              <WeightSummary {...trend} today={today} />
+            ) : null
+          }
+          page={page}
+          empty={<EmptyHint icon={Weight} hint={t('weight.empty')} />}
+          headingOf={({ date }) => showMonth(date)}
+          renderRow={({ id, date, kg }) => (
+            <ListRow
+              title={showMeasure(kg, weightUnit)}
+              value={showDay(date, today)}
+              onPress={() => sheet.edit(id)}
+            />
+          )}
+        />
+      )}
       <EntrySheet
         control={sheet}
         type="WeightLog"

@@ -1,0 +1,112 @@
+import { shiftDay } from '@logbook/core/days';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, IconButton } from '@/components/ui/button';
+import { Group } from '@/components/ui/card';
+import { DayField } from '@/components/ui/date-field';
+import { ErrorLine, fieldBox, FieldFrame } from '@/components/ui/field-frame';
+import { Segments } from '@/components/ui/segments';
+import { Sheet } from '@/components/ui/sheet';
+import { Tappable } from '@/components/ui/tappable';
+import { Text } from '@/components/ui/text';
+import { useToday } from '@/lib/time/use-now.hook';
+import type { FilterControl } from '../hooks/use-mood-filter.hook';
+import { moveEnd } from '../mood-filter';
+import { SCALES, SCORES } from '../mood.utils';
+import { TagChips } from './tag-chips';
+
+const SUGGESTED_DAYS = 30;
+
+interface LimitProps {
+  label: string;
+  value: string | null;
+  /** What it starts at when it is set. */
+  suggestion: string;
+  onChange: (day: string | null) => void;
+}
+
+function DayLimit({ label, value, suggestion, onChange }: LimitProps) {
+  const { t } = useTranslation();
+  return value ? (
+    <View className="flex-row items-end gap-1">
+      <DayField className="flex-1" {...{ label, value, onChange }} />
+      <IconButton
+        icon={X}
+        tone="soft"
+        label={t('mood.filter.unset', { field: label })}
+        onPress={() => onChange(null)}
+      />
+    </View>
+  ) : (
+    <FieldFrame label={label}>
+      <Tappable
+        aria-label={t('mood.filter.choose', { field: label })}
+        className={fieldBox()}
+        onPress={() => onChange(suggestion)}
+      >
+        <Text tone="soft">{t('mood.filter.anyDate')}</Text>
+      </Tappable>
+    </FieldFrame>
+  );
+}
+
+/** Each change applies at once. */
+export function FilterSheet({ control }: { control: FilterControl }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { filter, tagSet, change, isOpen, setOpen } = control;
+  const { from, to } = filter;
+  const close = () => setOpen(false);
+
+  return (
+    <Sheet
+      open={isOpen}
+      title={t('mood.filter.title')}
+      onClose={close}
+      actions={
+        <Button look="bare" label={t('mood.clear')} onPress={control.clear} />
+      }
+    >
+      {SCALES.flatMap(scale =>
+        (['min', 'max'] as const).map(end => (
+          <Segments
+            key={scale + end}
+            label={t(`mood.filter.${end}.${scale}`)}
+            options={SCORES}
+            nameOf={String}
+            value={filter[scale][end]}
+            onChange={(score: number) =>
+              change({ [scale]: moveEnd(filter[scale], end, score) })
+            }
+          />
+        ))
+      )}
+      <DayLimit
+        label={t('mood.filter.from')}
+        value={from}
+        suggestion={shiftDay(to ?? today, -SUGGESTED_DAYS)}
+        onChange={day => change({ from: day })}
+      />
+      <DayLimit
+        label={t('mood.filter.to')}
+        value={to}
+        suggestion={today}
+        onChange={day => change({ to: day })}
+      />
+      <ErrorLine
+        error={from && to && to < from ? t('mood.filter.backwards') : null}
+      />
+      <Group title={t('mood.filter.anyTag')}>
+        <View className="gap-4">
+          <TagChips
+            tagSet={tagSet}
+            value={filter.tagIds}
+            onChange={tagIds => change({ tagIds })}
+          />
+        </View>
+      </Group>
+      <Button label={t('mood.filter.done')} onPress={close} />
+    </Sheet>
+  );
+}
