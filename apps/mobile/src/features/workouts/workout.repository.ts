@@ -107,6 +107,16 @@ const startedBetween = prepared(db =>
 export const workoutsOfDay = (db: Db, day: string) =>
   startedBetween(db).all(boundsOf(day));
 
+const RECENT = 3;
+
+/** All that the tab's first screen shows. */
+export const readOverview = async (db: Db, today: string) => ({
+  active: await findActiveWorkout(db),
+  todays: await workoutsOfDay(db, today),
+  schedules: await listSchedules(db),
+  recent: await listHistory(db, RECENT)
+});
+
 const isOfExercise = eq(sets.exerciseId, placeholder('exerciseId'));
 
 const anyFinishedSet = prepared(db =>

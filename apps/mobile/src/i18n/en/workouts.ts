@@ -24,7 +24,7 @@ export const workouts = {
   removed: '{{name}} removed.',
   set: {
     column: 'Set',
-    previous: 'Last time',
+    previous: 'Last',
     numbered: 'Set {{number, number}}',
     name: '{{exercise}}, set {{number, number}}',
     add: 'Add set',
@@ -78,6 +78,7 @@ export const workouts = {
   history: {
     title: 'History',
     recent: 'Recent',
+    all: 'See all',
     empty: 'Finished workouts appear here.',
     start: 'Start a workout',
     noSets: 'This workout has no sets.',

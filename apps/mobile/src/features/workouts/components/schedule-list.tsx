@@ -63,9 +63,11 @@ export function ScheduleList({ schedules, today, onStart }: Props) {
     return (
       <Group title={t('workouts.schedule.all')}>
         <Card className="p-0">
-          <EmptyHint icon={CalendarDays} hint={t('workouts.schedule.none')}>
-            {addButton}
-          </EmptyHint>
+          <View className="-my-6">
+            <EmptyHint icon={CalendarDays} hint={t('workouts.schedule.none')}>
+              {addButton}
+            </EmptyHint>
+          </View>
         </Card>
       </Group>
     );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { reportFailure } from '@/components/ui/failure.utils';
 import { useOnce } from '@/components/ui/use-once.hook';
+import { RecordGoneError } from '@/db/record-editor';
 import { useLogbook } from '@/db/use-logbook.hook';
 import { explainIssue } from '@/lib/forms/input-rules';
 import { buzz } from '@/lib/platform/haptics';
@@ -30,7 +31,10 @@ export function useSetRow(set: LoggedSet) {
     setIsTyping(false);
     const { effort, isEdited } = readRow(set, unit);
     if (effort && isEdited)
-      write(tx => tx.update('SetLog', id, effort)).catch(reportFailure);
+      write(tx => tx.update('SetLog', id, effort)).catch(error => {
+        // Removing a row takes the focus from its field too.
+        if (!(error instanceof RecordGoneError)) reportFailure(error);
+      });
   }
 
   const toggle = useOnce(async () => {

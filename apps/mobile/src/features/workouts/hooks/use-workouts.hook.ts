@@ -4,17 +4,14 @@ import { useLogbook, useRead } from '@/db/use-logbook.hook';
 import { usePagedRead } from '@/features/logs/hooks/use-paged-read.hook';
 import { startWorkout } from '../workout.actions';
 import {
-  findActiveWorkout,
   findWorkout,
   listHistory,
-  listSchedules,
   previousSets,
-  workoutsOfDay
+  readOverview
 } from '../workout.repository';
 import type { Schedule } from '../workout.utils';
 
 const topics = ['Session', 'SetLog'];
-const RECENT = 3;
 
 export const useWorkout = (id: string) =>
   useRead({ key: ['workout', id], topics }, db => findWorkout(db, id));
@@ -27,7 +24,6 @@ export const usePreviousSets = (exerciseId: string) =>
     previousSets(db, exerciseId)
   );
 
-/** All that the tab's first screen shows. */
 export const useOverview = (today: string) =>
   useRead(
     {
@@ -35,12 +31,7 @@ export const useOverview = (today: string) =>
       topics: [...topics, 'Schedule'],
       keepPrevious: true
     },
-    async db => ({
-      active: await findActiveWorkout(db),
-      todays: await workoutsOfDay(db, today),
-      schedules: await listSchedules(db),
-      recent: await listHistory(db, RECENT)
-    })
+    db => readOverview(db, today)
   );
 
 export const openSession = (id: string) =>

@@ -87,10 +87,8 @@ export function WorkoutDetailScreen() {
               <ListRow
                 key={set.id}
                 title={showEffort(set, weightUnit)}
-                value={dotted(
-                  !set.done && t('workouts.set.notDone'),
-                  t('workouts.set.numbered', { number: index + 1 })
-                )}
+                detail={set.done ? null : t('workouts.set.notDone')}
+                value={t('workouts.set.numbered', { number: index + 1 })}
                 onPress={() => setSheet.edit(set.id)}
               />
             ))}

@@ -24,6 +24,8 @@ import { isPlannedOn } from '../weekdays';
 import type { Workout, WorkoutSummary } from '../workout.repository';
 import { lengthOf, nameOf } from '../workout.utils';
 
+const openHistory = () => router.navigate('/workouts/history');
+
 function CardTitle({ above, title }: { above: string; title: string }) {
   return (
     <>
@@ -91,7 +93,7 @@ export function WorkoutsScreen() {
           <IconButton
             icon={History}
             label={t('workouts.history.title')}
-            onPress={() => router.navigate('/workouts/history')}
+            onPress={openHistory}
           />
         </>
       }
@@ -126,7 +128,17 @@ export function WorkoutsScreen() {
             onStart={activeId ? undefined : start}
           />
           {overview.recent.length > 0 && (
-            <Group title={t('workouts.history.recent')}>
+            <Group
+              title={t('workouts.history.recent')}
+              aside={
+                <Button
+                  look="bare"
+                  className="-my-2 px-1"
+                  label={t('workouts.history.all')}
+                  onPress={openHistory}
+                />
+              }
+            >
               <RowCard>
                 {overview.recent.map(workout => (
                   <HistoryRow
