@@ -126,3 +126,24 @@ test('joining offers to switch a hidden section on, and a member can leave', asy
   await a.tab('Baby').click();
   await expect(a.row(/70 ml/)).not.toContainText('By you');
 });
+
+test('a person is shared like a baby', async ({ newDevice }) => {
+  const [a, b] = [await newDevice(), await newDevice()];
+  await Promise.all([a.start(), b.start()]);
+  const [, emailB] = await Promise.all([signUp(a, 'a'), signUp(b, 'b')]);
+  await a.restart('/nutrition/people');
+  await a.press('Add person');
+  await a.saveSheet({ Name: 'Nan' });
+  await join(b, await invite(a, 'Nan'));
+  await expect(b.snackbar).toContainText('You joined Nan');
+
+  for (const app of [a, b]) {
+    await app.restart('/nutrition/supplements');
+    await app.text(/^Nan$/).click();
+  }
+  await b.press('Add supplement');
+  await b.saveSheet({ Name: 'Iron', Dose: '14 mg' });
+  await sync(b);
+  await a.restart('/nutrition/supplements');
+  await expect(a.row(/Iron/)).toContainText(byline(emailB));
+});

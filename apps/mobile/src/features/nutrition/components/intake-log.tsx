@@ -16,6 +16,7 @@ import {
 import { LogList } from '@/features/logs/components/log-list';
 import { useEntrySheet } from '@/features/logs/hooks/use-entry-sheet.hook';
 import { usePagedRead } from '@/features/logs/hooks/use-paged-read.hook';
+import { useByline } from '@/features/sharing/hooks/use-sharing.hook';
 import { showDay, showTime } from '@/lib/format/date.format';
 import { dotted } from '@/lib/utils/list.utils';
 import type { Part } from '@/sections/section.types';
@@ -24,7 +25,11 @@ import { useViewedDay } from '../hooks/use-viewed-day.hook';
 import { EaterChips } from './eater-chips';
 
 type IntakeType = 'DrinkLog' | 'SupplementLog';
-type Entry<Type extends IntakeType> = Row<Type> & { id: string; at: string };
+type Entry<Type extends IntakeType> = Row<Type> & {
+  id: string;
+  at: string;
+  authorId: string | null;
+};
 
 export interface IntakeForm<Type extends IntakeType> extends EntryForm<Type> {
   subjectId: string;
@@ -66,6 +71,7 @@ function EatersLog<Type extends IntakeType>({
     { key: [type, eater.id], topics: [type] },
     (db, limit) => list(db, eater.id, limit)
   );
+  const bylineOf = useByline(eater.id);
   const { items } = page;
   const at = day < today ? setHours(startOf(day), 12).toISOString() : null;
   const hasCompany = eaters.length > 1;
@@ -88,7 +94,8 @@ function EatersLog<Type extends IntakeType>({
         totalOf={totalOf}
         renderRow={entry => (
           <ListRow
-            {...describe(entry)}
+            title={describe(entry).title}
+            detail={dotted(describe(entry).detail, bylineOf(entry))}
             value={showTime(entry.at)}
             onPress={() => sheet.edit(entry.id)}
           />

@@ -1,3 +1,4 @@
+import { ME } from '@logbook/core/ids';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -5,6 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Group, RowCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
+import { useByline } from '@/features/sharing/hooks/use-sharing.hook';
 import { dotted } from '@/lib/utils/list.utils';
 import {
   showGrams,
@@ -18,6 +20,7 @@ import { addToMeal } from '../hooks/use-viewed-day.hook';
 
 export function MealGroup({ meal, logs }: { meal: Meal; logs: FoodLog[] }) {
   const { t } = useTranslation();
+  const bylineOf = useByline(logs[0]?.subjectId ?? ME);
   const title = t(`nutrition.meals.${meal}`);
 
   return (
@@ -31,7 +34,11 @@ export function MealGroup({ meal, logs }: { meal: Meal; logs: FoodLog[] }) {
             <ListRow
               key={log.id}
               title={log.name}
-              detail={dotted(showGrams(log.grams), showMacros(log))}
+              detail={dotted(
+                showGrams(log.grams),
+                showMacros(log),
+                bylineOf(log)
+              )}
               value={showKcal(log.kcal)}
               onPress={() => router.navigate(`/nutrition/entry/${log.id}`)}
             />

@@ -8,6 +8,7 @@ import {
   type EntryForm
 } from '@/features/logs/components/entry-sheet';
 import type { EntrySheetControl } from '@/features/logs/hooks/use-entry-sheet.hook';
+import { OwnerOnly } from '@/features/sharing/components/share-sheet';
 import { useDeleteSubject } from '@/features/subjects/hooks/use-subjects.hook';
 import { SaveBar } from '@/sections/components/save-bar';
 import { useDraftForm } from '@/sections/hooks/use-draft-form.hook';
@@ -52,13 +53,16 @@ function PersonForm({ entry, draftKey, onSaved }: EntryForm<'Subject'>) {
 export function PersonSheet({ control }: { control: EntrySheetControl }) {
   const { t } = useTranslation();
   return (
-    <EntrySheet
-      control={control}
-      type="Subject"
-      title={entry => t(`nutrition.people.${entry ? 'edit' : 'add'}`)}
-      onDelete={useDeleteSubject()}
-    >
-      {form => <PersonForm {...form} />}
-    </EntrySheet>
+    <OwnerOnly control={control}>
+      {' '}
+      <EntrySheet
+        control={control}
+        type="Subject"
+        title={entry => t(`nutrition.people.${entry ? 'edit' : 'add'}`)}
+        onDelete={useDeleteSubject()}
+      >
+        {form => <PersonForm {...form} />}
+      </EntrySheet>
+    </OwnerOnly>
   );
 }

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/button';
@@ -10,6 +9,7 @@ import { EmptyHint } from '@/components/ui/empty-hint';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { useEntrySheet } from '@/features/logs/hooks/use-entry-sheet.hook';
+import { ShareButton } from '@/features/sharing/components/share-sheet';
 import { useSubjects } from '@/features/subjects/hooks/use-subjects.hook';
 import { PersonSheet } from '../components/person-sheet';
 import { chosenEaterId } from '../hooks/use-eater.hook';
@@ -41,22 +41,22 @@ export function PeopleScreen() {
         <EmptyHint icon={peoplePart.icon} hint={t('nutrition.people.empty')} />
       )}
       <RowCard>
-        {people?.map(({ id, name, relation }) => (
-          <View key={id} className="flex-row items-center pr-1">
+        {people?.map(person => (
+          <View key={person.id} className="flex-row items-center pr-1">
             <View className="flex-1">
               <ListRow
-                icon={User}
-                title={name}
-                detail={relation}
-                onPress={() => openDayOf(id)}
+                title={person.name}
+                detail={person.relation}
+                onPress={() => openDayOf(person.id)}
               />
             </View>
             <View className="mr-1 h-8 w-px bg-hairline" />
+            <ShareButton subject={person} />
             <IconButton
               icon={Pencil}
               tone="soft"
-              label={t('nutrition.people.editNamed', { name })}
-              onPress={() => sheet.edit(id)}
+              label={t('nutrition.people.editNamed', { name: person.name })}
+              onPress={() => sheet.edit(person.id)}
             />
           </View>
         ))}
