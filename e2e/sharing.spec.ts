@@ -147,3 +147,30 @@ test('a person is shared like a baby', async ({ newDevice }) => {
   await a.restart('/nutrition/supplements');
   await expect(a.row(/Iron/)).toContainText(byline(emailB));
 });
+
+test('erasing Baby tells the owner who else loses it, and a member only leaves', async ({
+  newDevice
+}) => {
+  const { a, b, emailA, emailB } = await sharing(newDevice);
+  await addBottle(b, '70');
+  await sync(b);
+  await sync(a);
+  for (const app of [a, b]) {
+    await app.restart('/settings/data');
+    await app.row(/Baby/).click();
+  }
+  await expect(a.dialog).toContainText(`${emailB} will lose Ada’s log too.`);
+  await expect(b.dialog).toContainText(
+    `You leave Ada’s log, which ${emailA} keeps.`
+  );
+  await b.dialog.getByRole('button', { name: /^Erase/ }).click();
+  await expect(b.dialog).toBeHidden();
+
+  for (const app of [b, a]) {
+    await app.restart('/more');
+    await sync(app);
+    await app.tab('Baby').click();
+  }
+  await expect(b.button('Add baby')).toBeVisible();
+  await expect(a.row(/70 ml/)).toBeVisible();
+});

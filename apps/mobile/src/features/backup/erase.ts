@@ -1,4 +1,5 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { Db } from '@/db/connection.types';
 import type { Logbook, Writer } from '@/db/logbook';
 import { idsWhere } from '@/db/record.repository';
 import { ledgerTable } from '@/db/schema/ledger.schema';
@@ -49,6 +50,13 @@ async function dropCopies(tx: Writer, { type, match = {} }: KeptRecords) {
     await tx.db.delete(table).where(and(eq(table.type, type), ...fields));
   }
   tx.touch(NOT_SYNCED_TOPIC);
+}
+
+/** The babies or people that erasing a section would remove. */
+export async function subjectIdsOf(db: Db, section: Section) {
+  const kinds = recordsOf(section).filter(({ type }) => type === 'Subject');
+  const ids = kinds.map(kept => idsWhere(db, 'Subject', whereKept(kept)));
+  return (await Promise.all(ids)).flat();
 }
 
 /** Deletes all that a section and its parts keep, whether it is on or off, and nothing else. */

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { useOnce } from '@/components/ui/use-once.hook';
 import { useLogbook } from '@/db/use-logbook.hook';
 import { usePagedRead } from '@/features/logs/hooks/use-paged-read.hook';
-import { shareJson } from '@/lib/platform/share-text';
+import { saveFile } from '@/lib/platform/files';
 import {
   clearNotSynced,
   listNotSynced,
@@ -20,17 +20,19 @@ import { NotSyncedCard } from '../components/not-synced-card';
 
 export function NotSyncedScreen() {
   const { t } = useTranslation();
-  const { db, write } = useLogbook();
+  const logbook = useLogbook();
   const { items, loadMore } = usePagedRead(
     { key: ['not-synced'], topics: [NOT_SYNCED_TOPIC] },
     listNotSynced
   );
 
   const exportAll = useOnce(async () => {
-    const entries = (await listNotSynced(db)).map(
+    const entries = (await listNotSynced(logbook.db)).map(
       ({ type, reason, record }) => ({ type, reason, record })
     );
-    await shareJson('not-synced.json', JSON.stringify(entries, null, 2));
+    await saveFile('not-synced', 'json', async write =>
+      write(JSON.stringify(entries, null, 2))
+    );
   });
   const clear = useOnce(async () => {
     const confirmed = await askFirst({
@@ -38,7 +40,7 @@ export function NotSyncedScreen() {
       message: t('account.notSynced.clearMessage'),
       action: t('account.notSynced.clear')
     });
-    if (confirmed) await write(clearNotSynced);
+    if (confirmed) await logbook.write(clearNotSynced);
   });
   const hasAny = !!items?.length;
 

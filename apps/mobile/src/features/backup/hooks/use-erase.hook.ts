@@ -3,13 +3,14 @@ import { explainFailure } from '@/components/ui/failure.utils';
 import { notify } from '@/components/ui/snackbar.store';
 import { useOnce } from '@/components/ui/use-once.hook';
 import { useLogbook, useRead } from '@/db/use-logbook.hook';
+import { effectsOnOthers } from '@/features/sharing/sharing.repository';
 import { t } from '@/i18n';
 import { useRegistry } from '@/sections/hooks/use-sections.hook';
 import type { Section } from '@/sections/section.types';
 import { useAccount } from '@/sync/account.store';
 import { readKeeper } from '@/sync/keeper.repository';
 import { SYNC_TOPIC } from '@/sync/scope.repository';
-import { eraseEverything, eraseSection } from '../erase';
+import { eraseEverything, eraseSection, subjectIdsOf } from '../erase';
 
 /** Who else an erase reaches, a sentence each. With no section, it is of everything. */
 export function useEraseReach(section: Section | null) {
@@ -19,9 +20,24 @@ export function useEraseReach(section: Section | null) {
     readKeeper
   );
 
-  if (account) return [t('backup.reach.account')];
+  const others =
+    useRead(
+      {
+        key: ['erase', 'others', section?.key],
+        topics: [SYNC_TOPIC, 'Subject']
+      },
+      async db =>
+        effectsOnOthers(
+          db,
+          section ? await subjectIdsOf(db, section) : undefined
+        )
+    ) ?? [];
+
+  if (account) return [t('backup.reach.account'), ...others];
   if (!keeper) return [];
-  return [t(section ? 'backup.reach.nextSignIn' : 'backup.reach.deviceOnly')];
+  return section
+    ? [t('backup.reach.nextSignIn'), ...others]
+    : [t('backup.reach.deviceOnly')];
 }
 
 export function useErase(section: Section | null, onErased: () => void) {
