@@ -27,8 +27,9 @@ export default defineConfig({
       '@': at('./src'),
       'expo-crypto': at('./tests/support/crypto.ts'),
       'expo-localization': at('./tests/support/localization.ts'),
+      'expo-secure-store': at('./tests/support/secure-store.ts'),
       'react-native-mmkv': at('./tests/support/mmkv.ts')
     }
   },
-  test: { name: 'mobile', include: ['tests/**/*.test.ts'] }
+  test: { name: 'mobile', testTimeout: 60_000, include: ['tests/**/*.test.ts'] }
 });

@@ -1,0 +1,129 @@
+import { moodIdOf } from '@logbook/core/ids';
+import { beforeEach, expect, test } from 'vitest';
+import { babySection } from '@/features/baby/baby.section';
+import { eraseEverything, eraseSection } from '@/features/backup/erase';
+import { moodSection } from '@/features/mood/mood.section';
+import { REGISTRY } from '@/providers/registry';
+import { signedInAccount } from '@/sync/account.store';
+import { createMemoryServer } from '../support/memory-api';
+import { mmkvContents } from '../support/mmkv';
+import { saveSamples } from '../support/samples';
+import {
+  bottle,
+  newDevice,
+  shareBaby,
+  syncAll
+} from '../support/synced-device';
+import { exportText, importText, recordsIn } from './support';
+
+let server, ann, ben;
+beforeEach(async () => {
+  mmkvContents.clear();
+  server = createMemoryServer();
+  ann = await newDevice(server, 'ann@example.com');
+  ben = await newDevice(server, 'ben@example.com');
+});
+
+const signInAs = ({ user }) => signedInAccount.set({ ...user, server: 'here' });
+
+async function shareFeed() {
+  const { babyId } = await shareBaby(ann, ben);
+  await ann.save('BabyEvent', bottle(babyId));
+  await syncAll(ann, ben);
+  return recordsIn(ann.logbook);
+}
+
+test('an erase reaches the account’s other devices, and so does the import that undoes it', async () => {
+  const tablet = await newDevice(server, 'ann@example.com');
+  await saveSamples(ann.logbook);
+  await syncAll(ann, tablet);
+  const file = await exportText(ann.logbook);
+  expect(file).not.toContain('SectionSwitch');
+
+  signInAs(ann);
+  await eraseEverything(ann.logbook, REGISTRY);
+  await syncAll(ann, tablet);
+  expect(await recordsIn(tablet.logbook)).toEqual({});
+
+  await importText(ann.logbook, file);
+  await syncAll(ann, tablet);
+  const idsIn = records =>
+    Object.values(records).flatMap(list => list.map(({ id }) => id));
+  expect(idsIn(await recordsIn(tablet.logbook))).toEqual(
+    idsIn(JSON.parse(file).records)
+  );
+  expect(await ann.notSynced()).toEqual([]);
+});
+
+test('deleting all data while signed out leaves the account whole', async () => {
+  await saveSamples(ann.logbook);
+  await ann.sync();
+  const before = await recordsIn(ann.logbook);
+  await eraseEverything(ann.logbook, REGISTRY);
+  expect(await recordsIn(ann.logbook)).toEqual({});
+  await ann.signIn();
+  await syncAll(ann);
+  expect(await recordsIn(ann.logbook)).toEqual(before);
+});
+
+test('an erase before the first sign-in deletes nothing in the account', async () => {
+  const mood = { id: moodIdOf('2027-01-03'), date: '2027-01-03', mood: 4 };
+  await ann.save('MoodEntry', mood);
+  await ann.sync();
+  const phone = await newDevice(server);
+  await phone.save('MoodEntry', mood);
+  await eraseSection(phone.logbook, REGISTRY, moodSection);
+  await phone.signIn('ann@example.com');
+  await syncAll(phone);
+  expect(await phone.records('MoodEntry')).toMatchObject([mood]);
+});
+
+test.each([
+  ['Baby', logbook => eraseSection(logbook, REGISTRY, babySection)],
+  ['everything', logbook => eraseEverything(logbook, REGISTRY)]
+])('a member who erases %s leaves the owner’s log whole', async (_, erase) => {
+  const owners = await shareFeed();
+  signInAs(ben);
+  await erase(ben.logbook);
+  await syncAll(ben, ann);
+  expect(await recordsIn(ben.logbook)).toEqual({});
+  expect(await recordsIn(ann.logbook)).toEqual(owners);
+});
+
+test('a member’s import cannot change a shared baby', async () => {
+  const owners = await shareFeed();
+  const file = JSON.parse(await exportText(ben.logbook));
+  const updatedAt = new Date(Date.now() + 5000).toISOString();
+  Object.assign(file.records.BabyEvent[0], { ml: 1, updatedAt });
+  expect(await importText(ben.logbook, JSON.stringify(file))).toEqual([]);
+  await syncAll(ben, ann);
+  expect(await recordsIn(ann.logbook)).toEqual(owners);
+});
+
+test('another account’s file gives a private copy of its baby, once', async () => {
+  const owners = await shareFeed();
+  const file = await exportText(ann.logbook);
+  const cat = await newDevice(server, 'cat@example.com');
+  await importText(cat.logbook, file);
+  await syncAll(cat, ann);
+  expect(await importText(cat.logbook, file)).toEqual([]);
+
+  const { Subject, BabyEvent } = await recordsIn(cat.logbook);
+  expect(Subject).toMatchObject([{ name: 'Zoë', ownerId: cat.user.id }]);
+  expect(Subject[0].id).not.toBe(owners.Subject[0].id);
+  expect(BabyEvent).toMatchObject([{ subjectId: Subject[0].id, ml: 120 }]);
+  expect(await cat.notSynced()).toEqual([]);
+  expect(await recordsIn(ann.logbook)).toEqual(owners);
+});
+
+test('restoring on a new phone and then signing in doubles nothing', async () => {
+  await saveSamples(ann.logbook);
+  await ann.sync();
+  const phone = await newDevice(server);
+  await importText(phone.logbook, await exportText(ann.logbook));
+  await phone.signIn('ann@example.com');
+  await syncAll(phone, ann);
+  expect(await recordsIn(phone.logbook)).toEqual(await recordsIn(ann.logbook));
+  expect(await phone.records('Subject')).toHaveLength(2);
+  expect(await phone.notSynced()).toEqual([]);
+});

@@ -1,0 +1,129 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { RECORD_TYPES } from '@logbook/core/records';
+import { expect, onTestFinished, test } from 'vitest';
+import * as z from 'zod';
+import { FILE_PRAGMAS } from '@/db/storage-access';
+import { babySection } from '@/features/baby/baby.section';
+import { eraseEverything, eraseSection } from '@/features/backup/erase';
+import { finishFollowUp, followUp } from '@/features/backup/follow-up';
+import { tallyLogbook, tallyVersions } from '@/features/backup/tally';
+import { REGISTRY } from '@/providers/registry';
+import { recordsOf } from '@/sections/layout';
+import { readLayout } from '@/sections/layout.store';
+import { remembered } from '@/sections/remembered';
+import { setSwitch } from '@/sections/switching';
+import { setAside } from '@/sync/not-synced.repository';
+import { SAMPLE_IDS } from '../support/samples';
+import { bottle } from '../support/synced-device';
+import { exportText, fullApp, newApp, readText } from './support';
+
+const draftOf = ({ key }) => remembered(`${key}/draft`, z.string().catch(''));
+const versionsIn = async logbook =>
+  (await readText(await exportText(logbook))).versions;
+const keeps = (section, { type, record }) =>
+  recordsOf(section).some(
+    kept =>
+      kept.type === type && (!kept.match || kept.match.kind === record.kind)
+  );
+
+test.each(REGISTRY)(
+  'erasing hidden $key takes its records and drafts, and leaves all else',
+  async section => {
+    const { logbook } = await fullApp();
+    for (const one of REGISTRY) draftOf(one).set('typed');
+    setSwitch(REGISTRY, section.key, false);
+    const layout = readLayout(REGISTRY);
+    const before = await versionsIn(logbook);
+
+    await eraseSection(logbook, REGISTRY, section);
+    const after = await versionsIn(logbook);
+    expect(after.length).toBeLessThan(before.length);
+    expect(after).toEqual(before.filter(version => !keeps(section, version)));
+    expect(REGISTRY.filter(one => !draftOf(one).get())).toEqual([section]);
+    expect(readLayout(REGISTRY)).toEqual(layout);
+  }
+);
+
+test('erasing every section leaves only the shared exercises, and no trace of the rest', async () => {
+  const { logbook, dump } = await fullApp();
+  expect(new Set(dump().ledger.map(({ type }) => type))).toEqual(
+    new Set(RECORD_TYPES)
+  );
+  for (const section of REGISTRY)
+    await eraseSection(logbook, REGISTRY, section);
+  expect(dump().ledger).toMatchObject([{ type: 'Exercise', deleted: 0 }]);
+});
+
+test('deleting all data empties every table and every draft', async () => {
+  const { logbook, dump } = await fullApp();
+  draftOf(babySection).set('typed');
+  await eraseEverything(logbook, REGISTRY);
+  expect(Object.values(dump()).flat()).toEqual([]);
+  expect(draftOf(babySection).get()).toBe('');
+});
+
+test('a file and its logbook are counted alike', async () => {
+  const { logbook } = await fullApp();
+  const tally = await tallyLogbook(logbook.db, REGISTRY);
+  expect(tallyVersions(await versionsIn(logbook), REGISTRY)).toEqual(tally);
+  expect(tally.shared).toBe(1);
+  expect(tally.sections).toContainEqual({
+    section: babySection,
+    entries: 1,
+    records: 2
+  });
+});
+
+test.each([
+  ['a section', logbook => eraseSection(logbook, REGISTRY, babySection)],
+  ['everything', logbook => eraseEverything(logbook, REGISTRY)]
+])('erasing %s leaves none of its text on disk', async (_name, erase) => {
+  const folder = mkdtempSync(join(tmpdir(), 'logbook-'));
+  const { logbook, sqlite } = await fullApp(join(folder, 'logbook.db'));
+  onTestFinished(async () => {
+    await logbook.close();
+    rmSync(folder, { recursive: true });
+  });
+  sqlite.exec(FILE_PRAGMAS);
+  const isOnDisk = text =>
+    readdirSync(folder).some(file =>
+      readFileSync(join(folder, file)).includes(text)
+    );
+  await logbook.write(async tx => {
+    const feed = { ...bottle(SAMPLE_IDS.baby), note: 'a private note' };
+    const [record] = await tx.saveAll('BabyEvent', Array(500).fill(feed));
+    await setAside(tx, [{ type: 'BabyEvent', record }], 'conflict');
+  });
+  expect(['a private note', 'Zoë'].map(isOnDisk)).toEqual([true, true]);
+
+  await erase(logbook);
+  expect(['a private note', 'Zoë'].map(isOnDisk)).toEqual([false, false]);
+});
+
+test('a failed erase keeps the records and the drafts', async () => {
+  const app = await fullApp();
+  draftOf(babySection).set('typed');
+  const before = app.dump();
+  app.failing = /^commit/;
+  await expect(
+    eraseSection(app.logbook, REGISTRY, babySection)
+  ).rejects.toThrow('disk is full');
+  expect(app.dump()).toEqual(before);
+  expect(draftOf(babySection).get()).toBe('typed');
+});
+
+test.each([
+  ['before', fullApp, 'typed'],
+  ['after', newApp, '']
+])(
+  'after a kill just %s the commit, the next start makes the drafts agree',
+  async (_when, appAsLeft, draft) => {
+    const { logbook } = await appAsLeft();
+    draftOf(babySection).set('typed');
+    followUp.set({ erase: babySection.key });
+    await finishFollowUp(logbook, REGISTRY);
+    expect(draftOf(babySection).get()).toBe(draft);
+  }
+);
