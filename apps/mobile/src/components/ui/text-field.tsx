@@ -61,7 +61,7 @@ export function TextField({
           textAlignVertical={input.multiline ? 'top' : 'center'}
           // 16 px, or Safari zooms in; and no line height, which iOS draws off centre.
           className={classes(
-            'min-w-0 flex-1 px-0 py-3 font-normal text-[16px] text-ink web:outline-none web:placeholder:text-soft',
+            'min-w-0 flex-1 px-0 py-3 font-normal text-[16px] text-ink web:outline-none web:placeholder-shown:text-soft',
             input.multiline && 'min-h-20'
           )}
           {...input}
