@@ -1,1 +1,1 @@
-export { WorkoutDetailScreen as default } from '@/features/workouts/screens/workout-detail-screen';
+export { PastWorkoutScreen as default } from '@/features/workouts/screens/past-workout-screen';

@@ -13,7 +13,7 @@ import type { LoggedSet } from '../workout.utils';
 import { EffortFields } from './effort-fields';
 
 /** Corrects a set of a finished workout. */
-export function SetForm({
+export function PastSetForm({
   entry,
   draftKey,
   onSaved

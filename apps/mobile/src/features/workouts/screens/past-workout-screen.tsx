@@ -19,7 +19,7 @@ import { usePreferences } from '@/lib/storage/preferences.store';
 import { useToday } from '@/lib/time/use-now.hook';
 import { dotted } from '@/lib/utils/list.utils';
 import { Gone } from '@/sections/components/gone';
-import { SetForm } from '../components/set-form';
+import { PastSetForm } from '../components/past-set-form';
 import { TotalsCard } from '../components/totals-card';
 import { WorkoutForm } from '../components/workout-form';
 import { useWorkout } from '../hooks/use-workouts.hook';
@@ -32,7 +32,7 @@ import {
   totalsOf
 } from '../workout.utils';
 
-export function WorkoutDetailScreen() {
+export function PastWorkoutScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { write } = useLogbook();
@@ -105,7 +105,9 @@ export function WorkoutDetailScreen() {
         type="SetLog"
         title={set => exercises.get(set?.exerciseId ?? '').name}
       >
-        {({ entry, ...form }) => entry && <SetForm entry={entry} {...form} />}
+        {({ entry, ...form }) =>
+          entry && <PastSetForm entry={entry} {...form} />
+        }
       </EntrySheet>
       <EntrySheet
         control={workoutSheet}
