@@ -5,6 +5,10 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 config.resolver.sourceExts.push('sql');
 
+// Babel inlines the migrations' SQL, which Metro's cache would otherwise not see change.
+const journal = require('./src/db/migrations/meta/_journal.json');
+config.cacheVersion = String(journal.entries.at(-1).when);
+
 // Zod's index pulls in its messages in every language; the app words its own.
 const isZodLocaleIndex = (origin, name) =>
   /[\\/]zod[\\/]/.test(origin) && /locales\/index\.c?js$/.test(name);
