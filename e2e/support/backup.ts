@@ -1,6 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from './app';
 
+// A private browser context keeps its files in another process, where a large commit is slow.
+const WHILE_IMPORTING = { timeout: 90_000 };
+
 /** A backup file as an object: `records` by type, and optionally `settings`. */
 export const backupOf = (records, settings) => ({
   format: 'workout-nutrition-log',
@@ -28,7 +31,7 @@ export async function pickBackup(app, contents, button = 'Import backup') {
 export async function importBackup(app, contents) {
   await pickBackup(app, contents);
   await app.press('Import');
-  await expect(app.dialog).toBeHidden();
+  await expect(app.dialog).toBeHidden(WHILE_IMPORTING);
 }
 
 /** In place of `app.start`: a fresh install, restored from a backup at first run, on `path`. */
@@ -36,7 +39,7 @@ export async function startWithBackup(app, contents, path = '/') {
   await app.page.goto(path);
   await pickBackup(app, contents, 'Restore a backup');
   await app.press('Import');
-  await expect(app.button('Continue')).toBeHidden();
+  await expect(app.button('Continue')).toBeHidden(WHILE_IMPORTING);
 }
 
 /** Presses a button, and returns the name and text of the file that it saves. */
