@@ -86,7 +86,9 @@ export const showKcal = (kcal: number) =>
 export const showGrams = (grams: number) =>
   t('nutrition.grams', { amount: showNumber(grams) });
 
+/** `P 4.1 · C 42 · F 0.5`, or nothing for a food logged by its calories alone. */
 export const showMacros = (portion: Nutrients) =>
+  MACROS.some(name => portion[name] > 0) &&
   t(
     'nutrition.macros',
     byNutrient(name => showNumber(portion[name], 1))

@@ -12,7 +12,6 @@ export const nutrition = {
   gramsUnit: 'g',
   macros: 'P {{protein}} · C {{carb}} · F {{fat}}',
   nutrients: {
-    kcal: 'Calories',
     protein: 'Protein',
     carb: 'Carbs',
     fat: 'Fat'

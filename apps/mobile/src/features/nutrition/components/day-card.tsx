@@ -5,16 +5,23 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Figures } from '@/components/ui/figures';
 import { Text } from '@/components/ui/text';
 import { showDay } from '@/lib/format/date.format';
-import { totalOf, type FoodLog } from '../food.utils';
+import {
+  MACROS,
+  showGrams,
+  showKcal,
+  totalOf,
+  type FoodLog
+} from '../food.utils';
 import { useViewedDay, viewDay } from '../hooks/use-viewed-day.hook';
-import { NutrientTotals } from './nutrient-totals';
 
 /** The date with its arrows, over the day's totals. */
 export function DayCard({ logs }: { logs: FoodLog[] }) {
   const { t } = useTranslation();
   const { day, today } = useViewedDay();
+  const total = totalOf(logs);
 
   return (
     <Card className="p-0">
@@ -38,8 +45,25 @@ export function DayCard({ logs }: { logs: FoodLog[] }) {
           onPress={() => viewDay(shiftDay(day, 1))}
         />
       </View>
-      <View className="p-4">
-        <NutrientTotals label={t('nutrition.dayTotal')} total={totalOf(logs)} />
+      <View
+        role="group"
+        aria-label={t('nutrition.dayTotal')}
+        className="gap-3 p-4"
+      >
+        <View accessible>
+          <Text variant="overline" tone="soft">
+            {t('nutrition.dayTotal')}
+          </Text>
+          <Text variant="heading" tabular>
+            {showKcal(total.kcal)}
+          </Text>
+        </View>
+        <Figures
+          items={MACROS.map(macro => ({
+            label: t(`nutrition.nutrients.${macro}`),
+            value: showGrams(total[macro])
+          }))}
+        />
       </View>
     </Card>
   );

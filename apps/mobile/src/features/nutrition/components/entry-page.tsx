@@ -3,20 +3,19 @@ import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type * as z from 'zod';
-import { Card } from '@/components/ui/card';
 import { DayField } from '@/components/ui/date-field';
 import type { Bound } from '@/components/ui/field-frame';
 import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
 import { showDay } from '@/lib/format/date.format';
 import { useToday } from '@/lib/time/use-now.hook';
 import { dotted } from '@/lib/utils/list.utils';
 import { SaveBar } from '@/sections/components/save-bar';
 import { portionRules } from '../food-input';
-import { portionOf, type Meal } from '../food.utils';
+import { portionOf, showKcal, showMacros, type Meal } from '../food.utils';
 import type { Eater } from '../hooks/use-eater.hook';
 import type { entryRules } from '../hooks/use-new-entry.hook';
 import { FoodFields, MealField } from './food-fields';
-import { NutrientTotals } from './nutrient-totals';
 
 type Values = z.input<typeof entryRules>;
 
@@ -39,13 +38,32 @@ export function EntryPage({ eater, form, lead, children, ...header }: Props) {
   const today = useToday();
   const date = dayField.safeParse(form.values.date).data;
   const typed = portionRules.safeParse(form.values).data;
+  const portion = typed && portionOf(typed, typed.grams);
 
   return (
     <Screen
       back
       {...header}
       subtitle={dotted(eater.name, date && showDay(date, today))}
-      footer={<SaveBar form={form} />}
+      footer={
+        <>
+          {portion && (
+            <View
+              role="group"
+              aria-label={t('nutrition.portion')}
+              className="flex-row flex-wrap items-baseline justify-between gap-x-3 px-1"
+            >
+              <Text variant="title" tabular>
+                {showKcal(portion.kcal)}
+              </Text>
+              <Text variant="label" tone="soft" tabular>
+                {showMacros(portion)}
+              </Text>
+            </View>
+          )}
+          <SaveBar form={form} />
+        </>
+      }
     >
       <View className="gap-4">
         {lead}
@@ -54,14 +72,6 @@ export function EntryPage({ eater, form, lead, children, ...header }: Props) {
         <DayField label={t('common.date')} {...form.bind('date')} />
         {children}
       </View>
-      {typed && (
-        <Card>
-          <NutrientTotals
-            label={t('nutrition.portion')}
-            total={portionOf(typed, typed.grams)}
-          />
-        </Card>
-      )}
     </Screen>
   );
 }

@@ -59,7 +59,14 @@ export function BarcodeField(
   props: Bound<string> & { onSubmitEditing?: () => void }
 ) {
   const { t } = useTranslation();
-  return <NumberField whole label={t('nutrition.scan.barcode')} {...props} />;
+  return (
+    <NumberField
+      whole
+      selectTextOnFocus={false}
+      label={t('nutrition.scan.barcode')}
+      {...props}
+    />
+  );
 }
 
 export function MealField(props: Bound<Meal> & { hideLabel?: boolean }) {

@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
-import type { Bound } from '@/components/ui/field-frame';
+import { ErrorLine, type Bound } from '@/components/ui/field-frame';
 import { Text } from '@/components/ui/text';
 import { NumberField } from '@/components/ui/text-field';
 import { gramsInput } from '../food-input';
@@ -31,9 +31,11 @@ export function MealItemRow({ food, onRemove, ...field }: Props) {
             ? showKcal(portionOf(per100OfFood(food), grams).kcal)
             : t('nutrition.schedules.skipped')}
         </Text>
+        <ErrorLine error={field.error} />
       </View>
       <NumberField
         hideLabel
+        hideError
         label={t('nutrition.schedules.amountOf', { name })}
         unit={t('nutrition.gramsUnit')}
         className="w-24"

@@ -55,19 +55,19 @@ export function AddFoodScreen() {
             />
           )}
           {!query && (
-            <View className="flex-row gap-2">
+            <View className="flex-row flex-wrap gap-2">
               <Button
                 look="outlined"
                 icon={ScanBarcode}
                 label={t('nutrition.scan.title')}
-                className="flex-1 px-2"
+                className="grow px-1"
                 onPress={() => router.navigate('/nutrition/scan')}
               />
               <Button
                 look="outlined"
                 icon={ClipboardList}
                 label={t('nutrition.schedules.title')}
-                className="flex-1 px-2"
+                className="grow px-1"
                 onPress={() => router.navigate('/nutrition/meals')}
               />
             </View>
