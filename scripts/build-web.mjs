@@ -11,9 +11,8 @@ import {
 } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { node, ROOT, run } from './run.mjs';
+import { ROOT, runExpo } from './run.mjs';
 
-const APP = join(ROOT, 'apps/mobile');
 const OUT = join(ROOT, 'dist/web');
 const STAMP = join(ROOT, '.cache/web-build');
 const INPUTS = [
@@ -54,18 +53,7 @@ if (!isCurrent) {
     'Building the app for the browser. The first time takes a few minutes.'
   );
   rmSync(STAMP, { force: true });
-  run(
-    node(
-      join(ROOT, 'node_modules/expo/bin/cli'),
-      'export',
-      '--platform=web',
-      `--output-dir=${OUT}`
-    ),
-    {
-      cwd: APP,
-      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }
-    }
-  );
+  runExpo('export', '--platform=web', `--output-dir=${OUT}`);
   for (const file of filesIn(OUT).filter(path =>
     /\.(js|css|wasm|ttf)$/.test(path)
   )) {

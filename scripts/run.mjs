@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
@@ -28,3 +29,10 @@ export function run(command, { failure, ...options } = {}) {
   if (failure) console.error(failure);
   process.exit(1);
 }
+
+/** Runs Expo's command line on the app, without its calls home. */
+export const runExpo = (...args) =>
+  run(node(join(ROOT, 'node_modules/expo/bin/cli'), ...args), {
+    cwd: join(ROOT, 'apps/mobile'),
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }
+  });
