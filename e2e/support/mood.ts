@@ -23,3 +23,14 @@ export async function addMood(app, mood, { date, energy, tags, note } = {}) {
   await app.press('Save');
   await expect(app.button('Save')).toBeHidden();
 }
+
+/** The rows of the journal, newest first. */
+export const journalRows = app => app.row(/^\d · /);
+
+export async function filterBy(app, scores, tags = []) {
+  await app.press('Filter');
+  for (const [end, value] of Object.entries(scores))
+    await score(app, end, value).click();
+  for (const name of tags) await tagChip(app, name).click();
+  await app.press('Done');
+}

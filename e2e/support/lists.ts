@@ -1,0 +1,14 @@
+import { expect } from './app';
+
+/** Checks rows from top to bottom: a long list recycles them, so the document's order differs. */
+export const expectRows = (rows, texts) =>
+  expect
+    .poll(() =>
+      rows.evaluateAll(elements =>
+        elements
+          .map(row => ({ top: row.getBoundingClientRect().top, row }))
+          .sort((a, b) => a.top - b.top)
+          .map(({ row }) => row.textContent)
+      )
+    )
+    .toEqual(texts.map(text => expect.stringMatching(text)));
