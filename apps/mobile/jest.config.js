@@ -2,7 +2,7 @@ const PLATFORMS = ['ios', 'android'];
 
 // Packages that are published untranspiled or as ES modules only.
 const TRANSPILED =
-  '.*react-native|expo|@expo|@react-navigation|standard-navigation|nativewind|@gorhom|@shopify|victory-native|d3-|internmap';
+  '.*react-native|expo|@expo|@react-navigation|standard-navigation|nativewind|@gorhom|@shopify';
 
 module.exports = {
   globalSetup: './tests/native/support/compile-styles.js',

@@ -13,7 +13,7 @@ import { askFirst } from '@/components/ui/question.store';
 import { Screen } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
 import { usePreferences } from '@/lib/storage/preferences.store';
-import { useRemembered } from '@/sections/remembered';
+import { forgetRemembered, useRemembered } from '@/sections/remembered';
 import { askCoach, type ChatMessage } from '../assistants';
 import { ChatLog } from '../components/chat-log';
 import { ObstacleNote } from '../components/obstacle-note';
@@ -22,14 +22,15 @@ import { useObstacle } from '../hooks/use-obstacle.hook';
 import { useTypedQuestion } from '../hooks/use-typed-question.hook';
 
 const KEPT_MESSAGES = 100;
+const MESSAGE_KEY = 'ai/message';
 const chatSchema = z.array(coachRequestSchema.shape.messages.element).catch([]);
 
 function Chat() {
   const { t } = useTranslation();
   const obstacle = useObstacle();
   const [chat, setChat] = useRemembered('ai/chat', chatSchema);
-  const question = useTypedQuestion(
-    'ai/message',
+  const { field, send, isWaiting, failure } = useTypedQuestion(
+    MESSAGE_KEY,
     text => askCoach(chat, text),
     ({ reply }, text) => {
       const exchange: ChatMessage[] = [
@@ -37,10 +38,9 @@ function Chat() {
         { role: 'coach', text: reply }
       ];
       setChat([...chat, ...exchange].slice(-KEPT_MESSAGES));
-      question.field.onChange('');
+      forgetRemembered(MESSAGE_KEY);
     }
   );
-  const { field, send, isWaiting, failure } = question;
   const shown: ChatMessage[] = isWaiting
     ? [...chat, { role: 'user', text: field.value }]
     : chat;
