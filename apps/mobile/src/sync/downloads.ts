@@ -1,6 +1,6 @@
 import { recordMetaSchema } from '@logbook/core/records';
 import { fitsScope, type SyncResponse } from '@logbook/core/sync';
-import { parseRecord, type Version } from '@logbook/core/versions';
+import { isLater, parseRecord, type Version } from '@logbook/core/versions';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Logbook, Writer } from '@/db/logbook';
 import { unreadableTable } from '@/db/schema/sync.schema';
@@ -29,12 +29,15 @@ export async function storeDownloads(
     else await keepUnreadable(tx, download);
   }
 
-  // A record on the queue is for the server to judge, which sends its own again if that wins.
-  // And nothing in one scope ever replaces a record of another.
   const localOf = await localStates(tx.db, versions);
   const taken = versions.filter(version => {
     const local = localOf(version);
-    return !local || (!local.isQueued && local.scope === version.scope);
+    if (!local) return true;
+    // Nothing in one scope ever replaces a record of another.
+    if (local.scope !== version.scope) return false;
+    // A record on the queue is for the server to judge, which sends its own again if that wins.
+    // It never sees one that is held back, such as an open workout from a backup.
+    return !local.isQueued || (local.isHeld && isLater(version.record, local));
   });
   await tx.store(taken, { unsent: false, backdated });
 }

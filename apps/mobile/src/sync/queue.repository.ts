@@ -71,18 +71,20 @@ export async function countWaiting(db: Db) {
 /** What this logbook holds under the keys of `versions`. */
 export async function localStates(db: Db, versions: Version[]) {
   const rows = await db.values<
-    [string, string, string, string, number, number]
+    [string, string, string, string, number, number, number]
   >(sql`
-    select type, id, scope, ledger.updatedAt, unsent, resend.id is not null
+    select type, id, scope, ledger.updatedAt, unsent, resend.id is not null, ${isFree}
     from ${listed(versions)} cross join ledger using (type, id) left join resend using (type, id)`);
   const states = new Map(
-    rows.map(([type, id, scope, updatedAt, unsent, resend]) => [
+    rows.map(([type, id, scope, updatedAt, unsent, resend, free]) => [
       keyOf(type, id),
       {
         scope,
         updatedAt,
         isUnsent: unsent === 1,
-        isQueued: unsent + resend > 0
+        isQueued: unsent + resend > 0,
+        /** Part of a workout under way, so not sent until that is finished. */
+        isHeld: free === 0
       }
     ])
   );

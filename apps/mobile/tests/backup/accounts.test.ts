@@ -2,7 +2,15 @@ import { moodIdOf } from '@logbook/core/ids';
 import { beforeEach, expect, test } from 'vitest';
 import { babySection } from '@/features/baby/baby.section';
 import { eraseEverything, eraseSection } from '@/features/backup/erase';
+import { BUILT_IN_EXERCISES } from '@/features/exercises/built-in-exercises';
 import { moodSection } from '@/features/mood/mood.section';
+import {
+  addExercise,
+  finishWorkout,
+  removeWorkout,
+  startWorkout,
+  tickSet
+} from '@/features/workouts/workout.actions';
 import { REGISTRY } from '@/providers/registry';
 import { signedInAccount } from '@/sync/account.store';
 import { createMemoryServer } from '../support/memory-api';
@@ -127,3 +135,32 @@ test('restoring on a new phone and then signing in doubles nothing', async () =>
   expect(await phone.records('Subject')).toHaveLength(2);
   expect(await phone.notSynced()).toEqual([]);
 });
+
+test.each([
+  ['finished', finishWorkout, [{ status: 'finished' }]],
+  ['deleted', removeWorkout, []]
+])(
+  'a workout that is open in a backup gives way to the account’s %s one',
+  async (_how, end, sessions) => {
+    const id = await ann.write(async tx => {
+      const started = await startWorkout(tx);
+      await addExercise(tx, started, BUILT_IN_EXERCISES[0]);
+      return started;
+    });
+    const file = await exportText(ann.logbook);
+    const [set] = await ann.records('SetLog');
+    await ann.write(tx => tickSet(tx, set.id, { reps: 7 }));
+    await ann.write(tx => end(tx, id));
+    await ann.sync();
+
+    const newPhone = await newDevice(server);
+    await importText(newPhone.logbook, file);
+    await newPhone.signIn('ann@example.com');
+    await newPhone.sync();
+    expect(await newPhone.records('Session')).toMatchObject(sessions);
+    expect(await recordsIn(newPhone.logbook)).toEqual(
+      await recordsIn(ann.logbook)
+    );
+    expect(await newPhone.notSynced()).toEqual([]);
+  }
+);
