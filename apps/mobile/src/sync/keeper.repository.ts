@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Db } from '@/db/connection.types';
 import type { Logbook, Writer } from '@/db/logbook';
-import { keeperTable } from '@/db/schema/ledger.schema';
+import { keeperTable, ledgerTable } from '@/db/schema/ledger.schema';
 import { resendTable, scopeTable } from '@/db/schema/sync.schema';
 import { tableCodecs } from '@/db/table-codec';
 import { NOT_SYNCED_TOPIC } from './not-synced.repository';
@@ -35,8 +35,12 @@ async function handOver(tx: Writer, userId: string | null) {
 /** Makes the logbook this account's, in one transaction, unless it is already. */
 export const claimLogbook = (logbook: Logbook, userId: string) =>
   logbook.write(async tx => {
-    if ((await readKeeper(tx.db))?.userId !== userId)
-      await handOver(tx, userId);
+    const keeper = await readKeeper(tx.db);
+    if (keeper?.userId === userId) return;
+    // A deletion made with no account would strike the account's record of that id.
+    if (!keeper)
+      await tx.db.delete(ledgerTable).where(eq(ledgerTable.deleted, true));
+    await handOver(tx, userId);
   });
 
 /** Makes a deleted account's logbook a signed-out one, less other people's subjects. */

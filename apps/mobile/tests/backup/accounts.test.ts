@@ -4,6 +4,7 @@ import { babySection } from '@/features/baby/baby.section';
 import { eraseEverything, eraseSection } from '@/features/backup/erase';
 import { BUILT_IN_EXERCISES } from '@/features/exercises/built-in-exercises';
 import { moodSection } from '@/features/mood/mood.section';
+import { removeSubject } from '@/features/subjects/subject.repository';
 import {
   addExercise,
   finishWorkout,
@@ -164,3 +165,20 @@ test.each([
     expect(await newPhone.notSynced()).toEqual([]);
   }
 );
+
+test('what was deleted before the first sign-in is not deleted from the account', async () => {
+  await saveSamples(ann.logbook);
+  await ann.sync();
+  const before = await recordsIn(ann.logbook);
+
+  const newPhone = await newDevice(server);
+  await importText(newPhone.logbook, await exportText(ann.logbook));
+  await newPhone.write(async tx => {
+    await tx.remove('MoodEntry', [before.MoodEntry[0].id]);
+    await removeSubject(tx, before.BabyEvent[0].subjectId);
+  });
+  await newPhone.signIn('ann@example.com');
+  await syncAll(newPhone, ann);
+  for (const { logbook } of [ann, newPhone])
+    expect(await recordsIn(logbook)).toEqual(before);
+});

@@ -76,7 +76,7 @@ export const eraseSection = (
     await removeAll(tx, targets, onProgress);
     for (const kept of records) await dropCopies(tx, kept);
 
-    // With no account to tell, a deletion would only wait to strike the first one that signs in.
+    // With no account to tell, nothing need say that the records ever existed.
     if (await readKeeper(tx.db)) return;
     const types = records.map(({ type }) => type);
     await tx.db
