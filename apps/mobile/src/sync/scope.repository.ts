@@ -22,6 +22,14 @@ export async function findScope(db: Db, scope: string) {
   return known ?? null;
 }
 
+/** Other people's subjects of which this logbook holds a record of `type`. */
+export const joinedScopesWith = (db: Db, type: string) =>
+  db
+    .selectDistinct({ scope: scopeTable.scope })
+    .from(scopeTable)
+    .innerJoin(ledgerTable, eq(ledgerTable.scope, scopeTable.scope))
+    .where(and(eq(scopeTable.isJoined, true), eq(ledgerTable.type, type)));
+
 export async function saveScope(
   db: Db,
   { isComplete, ...state }: ScopeState,

@@ -182,3 +182,28 @@ test('what was deleted before the first sign-in is not deleted from the account'
   for (const { logbook } of [ann, newPhone])
     expect(await recordsIn(logbook)).toEqual(before);
 });
+
+test.each([
+  ['Baby', logbook => eraseSection(logbook, REGISTRY, babySection)],
+  ['everything', logbook => eraseEverything(logbook, REGISTRY)]
+])(
+  'a member who erases %s before the baby itself has arrived deletes none of its feeds',
+  async (_what, erase) => {
+    const baby = await ann.save('Subject', { kind: 'baby', name: 'Zoë' });
+    await ann.save('BabyEvent', bottle(baby.id));
+    const { network } = server;
+    server.network = async call => {
+      const answer = call();
+      const changes = answer.changes?.filter(({ type }) => type !== 'Subject');
+      return { ...answer, changes };
+    };
+    await shareBaby(ann, ben, baby.id);
+    server.network = network;
+
+    signInAs(ben);
+    await erase(ben.logbook);
+    await syncAll(ben, ann);
+    expect(await ben.records('BabyEvent')).toEqual([]);
+    expect(await ann.records('BabyEvent')).toHaveLength(1);
+  }
+);

@@ -12,6 +12,7 @@ import type { KeptRecords, Registry, Section } from '@/sections/section.types';
 import { signedInAccount } from '@/sync/account.store';
 import { readKeeper, wipeLogbook } from '@/sync/keeper.repository';
 import { clearNotSynced, NOT_SYNCED_TOPIC } from '@/sync/not-synced.repository';
+import { joinedScopesWith, leaveScope } from '@/sync/scope.repository';
 import type { OnProgress } from './backup-format';
 import { followUp, withFollowUp } from './follow-up';
 import { countByType, liveIds } from './holdings.repository';
@@ -31,6 +32,10 @@ async function removeAll(
   // Subjects go first: someone else's is left, so that none of its logs is deleted for them.
   for (const { ids } of targets.filter(({ type }) => type === 'Subject'))
     for (const id of await ids()) await removeSubject(tx, id);
+  // Its logs may have arrived before it has.
+  for (const { type } of targets.filter(({ type }) => type !== 'Subject'))
+    for (const { scope } of await joinedScopesWith(tx.db, type))
+      await leaveScope(tx, scope);
 
   const batches = [];
   for (const { type, ids } of targets)
