@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { classes } from '@/lib/utils/classes.utils';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement.hook';
 
 /** What a form hands to each of its fields. */
 export interface Bound<Value> {
@@ -24,6 +25,7 @@ export const fieldBox = (error?: string) =>
   );
 
 export function ErrorLine({ error }: { error?: string | null }) {
+  useAnnouncement(error);
   if (!error) return null;
   return (
     <Text variant="small" tone="alarm" role="alert" aria-live="polite">

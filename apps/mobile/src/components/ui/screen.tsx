@@ -9,8 +9,10 @@ import { useCloseScreen } from '@/lib/platform/use-close-screen.hook';
 import { classes } from '@/lib/utils/classes.utils';
 import { IconButton } from './button';
 import { useRefreshControl } from './pull-to-refresh';
+import { useIsCovered } from './sheet.store';
 import { Snackbar } from './snackbar';
 import { Text } from './text';
+import { useFieldInView, useIsKeyboardUp } from './use-keyboard.hook';
 
 /** The centred column that content keeps to on a wide screen. */
 export const COLUMN = 'w-full max-w-2xl self-center';
@@ -90,6 +92,9 @@ export function Screen({
   const isFocused = useIsFocused();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const refreshControl = useRefreshControl();
+  const isCovered = useIsCovered();
+  const isKeyboardUp = useIsKeyboardUp();
+  const fieldInView = useFieldInView();
 
   return (
     <View
@@ -104,7 +109,8 @@ export function Screen({
     >
       <KeyboardAvoidingView
         behavior="padding"
-        enabled={Platform.OS !== 'web'}
+        // Android reports a closed keyboard as being as tall as the status bar.
+        enabled={Platform.OS === 'ios' || isKeyboardUp}
         style={{ flex: 1 }}
       >
         {title !== undefined && <Header title={title} {...header} />}
@@ -114,7 +120,7 @@ export function Screen({
         <View className="flex-1">
           {scroll ? (
             <ScrollView
-              keyboardShouldPersistTaps="handled"
+              {...fieldInView}
               refreshControl={refreshControl}
               contentContainerClassName={classes(
                 COLUMN,
@@ -126,7 +132,9 @@ export function Screen({
           ) : (
             <View className={classes(COLUMN, 'flex-1')}>{children}</View>
           )}
-          {isFocused && snackbar && <Snackbar className="inset-x-4 bottom-2" />}
+          {isFocused && !isCovered && snackbar && (
+            <Snackbar className="inset-x-4 bottom-2" />
+          )}
         </View>
         {!!footer && (
           <View className={classes(COLUMN, 'gap-2 px-4 py-3')}>{footer}</View>

@@ -1,6 +1,7 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
+  BottomSheetModalProvider,
   BottomSheetScrollView,
   BottomSheetTextInput,
   useBottomSheetInternal,
@@ -8,13 +9,14 @@ import {
 } from '@gorhom/bottom-sheet';
 import { cssInterop } from 'nativewind';
 import {
-  useEffect,
   useEffectEvent,
+  useLayoutEffect,
   useRef,
   type PropsWithChildren
 } from 'react';
 import {
   BackHandler,
+  Keyboard,
   TextInput,
   useWindowDimensions,
   View,
@@ -22,6 +24,9 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/theme/use-palette.hook';
+import { coverScreens, useIsCovered } from './sheet.store';
+import { Snackbar } from './snackbar';
+import { useFieldInView } from './use-keyboard.hook';
 
 const WIDEST = 672;
 
@@ -52,10 +57,15 @@ export function SheetFrame({
   const { width } = useWindowDimensions();
   const palette = usePalette();
   const close = useEffectEvent(onClose);
+  const fieldInView = useFieldInView();
 
-  useEffect(() => {
+  useLayoutEffect(() => {
+    const modal = sheet.current;
+    const uncover = coverScreens();
     isMounted.current = true;
-    sheet.current?.present();
+    // A keyboard left open by the screen would lie over the sheet.
+    Keyboard.dismiss();
+    modal?.present();
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       close();
       return true;
@@ -63,6 +73,11 @@ export function SheetFrame({
     return () => {
       isMounted.current = false;
       back.remove();
+      uncover();
+      // Unlike the library's own closing, this also ends a sheet that is still
+      // opening, and neither the keyboard nor a new height can interrupt it.
+      modal?.dismiss();
+      Keyboard.dismiss();
     };
   }, []);
 
@@ -80,10 +95,11 @@ export function SheetFrame({
       backgroundStyle={{ backgroundColor: palette.surface, borderRadius: 20 }}
       handleIndicatorStyle={{ backgroundColor: palette.outline }}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView {...fieldInView}>
         <View
           aria-modal
           aria-label={label}
+          onAccessibilityEscape={onClose}
           style={{ paddingBottom: insets.bottom }}
         >
           {children}
@@ -93,4 +109,27 @@ export function SheetFrame({
   );
 }
 
-export { BottomSheetModalProvider as SheetLayer } from '@gorhom/bottom-sheet';
+/** Draws sheets over the screens, which screen readers then skip, and the snackbar over both. */
+export function SheetLayer({ children }: PropsWithChildren) {
+  const isCovered = useIsCovered();
+  const { top } = useSafeAreaInsets();
+
+  return (
+    <>
+      <BottomSheetModalProvider>
+        <View aria-hidden={isCovered} collapsable={false} className="flex-1">
+          {children}
+        </View>
+      </BottomSheetModalProvider>
+      {isCovered && (
+        <View
+          pointerEvents="box-none"
+          className="absolute inset-0"
+          style={{ marginTop: top }}
+        >
+          <Snackbar className="inset-x-4 top-2" />
+        </View>
+      )}
+    </>
+  );
+}

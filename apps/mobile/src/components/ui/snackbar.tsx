@@ -1,21 +1,15 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { classes } from '@/lib/utils/classes.utils';
 import { Button } from './button';
 import { clearNotice, useNotice } from './snackbar.store';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement.hook';
 
 /** The current notice. `className` places it within its parent. */
 export function Snackbar({ className }: { className: string }) {
   const { notice } = useNotice();
   const action = notice?.action;
-
-  useEffect(() => {
-    // iOS has no live regions.
-    if (notice && Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(notice.message);
-    }
-  }, [notice]);
+  useAnnouncement(notice?.message);
 
   return (
     <View

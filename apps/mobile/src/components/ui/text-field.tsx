@@ -80,6 +80,8 @@ export function NumberField({ whole, ...props }: Props & { whole?: boolean }) {
   return (
     <TextField
       inputMode={whole ? 'numeric' : 'decimal'}
+      // The number pad of iOS has no key that closes it, unless one is named.
+      enterKeyHint="done"
       selectTextOnFocus
       autoComplete="off"
       {...props}
