@@ -21,11 +21,14 @@ const permissions = isBlocked =>
     .filter(({ $ }) => ($['tools:node'] === 'remove') === isBlocked)
     .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
 
-test('iOS asks for the camera alone, and says why', () => {
+test('iOS asks for the camera and the local network alone, and says why', () => {
   const usages = Object.keys(ios.infoPlist).filter(key =>
     key.endsWith('UsageDescription')
   );
-  expect(usages).toEqual(['NSCameraUsageDescription']);
+  expect(usages.sort()).toEqual([
+    'NSCameraUsageDescription',
+    'NSLocalNetworkUsageDescription'
+  ]);
   expect(ios.infoPlist.NSCameraUsageDescription).toContain('barcodes');
 });
 
@@ -39,6 +42,7 @@ test('Android asks only for what the app uses', () => {
     'CAMERA',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
+    'SCHEDULE_EXACT_ALARM',
     'VIBRATE'
   ]);
 });
@@ -57,4 +61,12 @@ test('Android strips the microphone, storage and push that libraries bring', () 
 test('Android makes no automatic backup of the logs', () => {
   const [application] = android.manifest.manifest.application;
   expect(application.$['android:allowBackup']).toBe('false');
+});
+
+test('both phones can reach a server on the home network over plain HTTP', () => {
+  const [application] = android.manifest.manifest.application;
+  expect(application.$['android:usesCleartextTraffic']).toBe('true');
+  expect(ios.infoPlist.NSAppTransportSecurity).toEqual({
+    NSAllowsLocalNetworking: true
+  });
 });
