@@ -1,6 +1,10 @@
 // Bundling for the phones catches imports that only the web accepts.
+import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { node, ROOT, run } from './run.mjs';
+
+const OUT = join(ROOT, '.cache/bundles');
+const ANDROID_BUDGET_BYTES = 5_700_000;
 
 run(node('scripts/install.mjs'));
 
@@ -14,7 +18,7 @@ run(
     '--platform=ios',
     '--platform=android',
     '--source-maps',
-    `--output-dir=${join(ROOT, '.cache/bundles')}`,
+    `--output-dir=${OUT}`,
     ...(hasHermes ? [] : ['--no-bytecode'])
   ),
   {
@@ -22,3 +26,22 @@ run(
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }
   }
 );
+
+function sizeOf(platform) {
+  const folder = join(OUT, '_expo/static/js', platform);
+  return readdirSync(folder)
+    .filter(name => !name.endsWith('.map'))
+    .reduce((bytes, name) => bytes + statSync(join(folder, name)).size, 0);
+}
+
+const show = bytes => `${bytes.toLocaleString('en')} bytes`;
+const android = sizeOf('android');
+console.log(`iOS bundle: ${show(sizeOf('ios'))}`);
+console.log(`Android bundle: ${show(android)}`);
+
+if (!hasHermes) {
+  console.log('These are not bytecode, so the budget was not checked.');
+} else if (android > ANDROID_BUDGET_BYTES) {
+  console.error(`That is over its budget of ${show(ANDROID_BUDGET_BYTES)}.`);
+  process.exit(1);
+}
