@@ -65,6 +65,18 @@ const forbid = (regex, message) => ({
   ]
 });
 
+// Node and Chromium have these, so no test would notice that a phone does not.
+const NOT_IN_HERMES = [
+  { property: 'toSorted' },
+  ...Object.entries({
+    Object: ['groupBy'],
+    Map: ['groupBy'],
+    Array: ['fromAsync'],
+    AbortSignal: ['any', 'timeout'],
+    Intl: ['ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter']
+  }).flatMap(([object, names]) => names.map(property => ({ object, property })))
+].map(use => ({ ...use, message: 'Hermes lacks it.' }));
+
 export default defineConfig(
   globalIgnores([
     'dist',
@@ -114,6 +126,10 @@ export default defineConfig(
         'Import the one module: the index is too large to bundle.'
       )
     }
+  },
+  {
+    files: [`${APP}/**`, 'packages/core/src/**'],
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] }
   },
   {
     files: ['packages/core/src/**'],
