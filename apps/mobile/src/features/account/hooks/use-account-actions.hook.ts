@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { notify } from '@/components/ui/snackbar.store';
 import { logbookFile } from '@/db/logbook-file.store';
 import { useLogbook } from '@/db/use-logbook.hook';
+import { eraseEverything } from '@/features/backup/erase';
 import { useRegistry } from '@/sections/hooks/use-sections.hook';
-import { forgetRemembered } from '@/sections/remembered';
 import {
   apiOf,
   dropSignIn,
@@ -13,7 +13,7 @@ import {
 } from '@/sync/account.store';
 import { createApi } from '@/sync/api/api';
 import { request } from '@/sync/api/request';
-import { releaseLogbook, wipeLogbook } from '@/sync/keeper.repository';
+import { releaseLogbook } from '@/sync/keeper.repository';
 import { reconcileLayout, unstampLayout } from '@/sync/layout-sync';
 import { fileFor, setOwner } from '@/sync/logbook-owners.store';
 import { syncNow } from '@/sync/sync.store';
@@ -49,16 +49,17 @@ export function useSignIn() {
 
 export function useDeleteAccount(account: Account) {
   const { t } = useTranslation();
-  const { write } = useLogbook();
+  const logbook = useLogbook();
+  const registry = useRegistry();
 
   return async ({ password, wipe }: { password: string; wipe: boolean }) => {
     // What is kept should include what other devices have logged.
     if (!wipe) await syncNow();
     await apiOf(account).deleteAccount(password);
     await dropSignIn();
-    await write(wipe ? wipeLogbook : releaseLogbook);
+    if (wipe) await eraseEverything(logbook, registry);
+    else await logbook.write(releaseLogbook);
     setOwner(logbookFile.get(), null);
-    if (wipe) forgetRemembered();
     notify(t(wipe ? 'account.deletion.wiped' : 'account.deletion.kept'));
   };
 }
