@@ -4,13 +4,9 @@ import * as z from 'zod';
 import { DayField } from '@/components/ui/date-field';
 import { TextField } from '@/components/ui/text-field';
 import { useLogbook } from '@/db/use-logbook.hook';
-import {
-  EntrySheet,
-  type EntryForm
-} from '@/features/logs/components/entry-sheet';
+import type { EntryForm } from '@/features/logs/components/entry-sheet';
 import type { EntrySheetControl } from '@/features/logs/hooks/use-entry-sheet.hook';
-import { OwnerOnly } from '@/features/sharing/components/share-sheet';
-import { useDeleteSubject } from '@/features/subjects/hooks/use-subjects.hook';
+import { SubjectSheet } from '@/features/sharing/components/subject-sheet';
 import { pastDayInput } from '@/lib/forms/input-rules';
 import { useToday } from '@/lib/time/use-now.hook';
 import { SaveBar } from '@/sections/components/save-bar';
@@ -53,16 +49,11 @@ function BabyForm({ entry, draftKey, onSaved }: EntryForm<'Subject'>) {
 export function BabySheet({ control }: { control: EntrySheetControl }) {
   const { t } = useTranslation();
   return (
-    <OwnerOnly control={control}>
-      {' '}
-      <EntrySheet
-        control={control}
-        type="Subject"
-        title={entry => t(entry ? 'baby.edit' : 'baby.add')}
-        onDelete={useDeleteSubject()}
-      >
-        {form => <BabyForm {...form} />}
-      </EntrySheet>
-    </OwnerOnly>
+    <SubjectSheet
+      control={control}
+      title={entry => t(entry ? 'baby.edit' : 'baby.add')}
+    >
+      {form => <BabyForm {...form} />}
+    </SubjectSheet>
   );
 }

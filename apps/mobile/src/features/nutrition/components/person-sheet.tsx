@@ -3,13 +3,9 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { TextField } from '@/components/ui/text-field';
 import { useLogbook } from '@/db/use-logbook.hook';
-import {
-  EntrySheet,
-  type EntryForm
-} from '@/features/logs/components/entry-sheet';
+import type { EntryForm } from '@/features/logs/components/entry-sheet';
 import type { EntrySheetControl } from '@/features/logs/hooks/use-entry-sheet.hook';
-import { OwnerOnly } from '@/features/sharing/components/share-sheet';
-import { useDeleteSubject } from '@/features/subjects/hooks/use-subjects.hook';
+import { SubjectSheet } from '@/features/sharing/components/subject-sheet';
 import { SaveBar } from '@/sections/components/save-bar';
 import { useDraftForm } from '@/sections/hooks/use-draft-form.hook';
 
@@ -53,16 +49,11 @@ function PersonForm({ entry, draftKey, onSaved }: EntryForm<'Subject'>) {
 export function PersonSheet({ control }: { control: EntrySheetControl }) {
   const { t } = useTranslation();
   return (
-    <OwnerOnly control={control}>
-      {' '}
-      <EntrySheet
-        control={control}
-        type="Subject"
-        title={entry => t(`nutrition.people.${entry ? 'edit' : 'add'}`)}
-        onDelete={useDeleteSubject()}
-      >
-        {form => <PersonForm {...form} />}
-      </EntrySheet>
-    </OwnerOnly>
+    <SubjectSheet
+      control={control}
+      title={entry => t(`nutrition.people.${entry ? 'edit' : 'add'}`)}
+    >
+      {form => <PersonForm {...form} />}
+    </SubjectSheet>
   );
 }

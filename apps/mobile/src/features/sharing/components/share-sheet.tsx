@@ -1,11 +1,9 @@
 import Share from 'lucide-react-native/icons/share-2';
-import { useState, type PropsWithChildren } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { useRecord } from '@/db/use-logbook.hook';
-import type { EntrySheetControl } from '@/features/logs/hooks/use-entry-sheet.hook';
 import { useDeleteSubject } from '@/features/subjects/hooks/use-subjects.hook';
 import type { Subject } from '@/features/subjects/subject.repository';
 import { useAccount } from '@/sync/account.store';
@@ -13,7 +11,7 @@ import { useSharing } from '../hooks/use-sharing.hook';
 import { OwnerPanel } from './owner-panel';
 import { SignInFirst } from './sign-in-first';
 
-function ShareSheet({
+export function ShareSheet({
   subject,
   onClose
 }: {
@@ -72,17 +70,4 @@ export function ShareButton({ subject }: { subject: Subject }) {
       {open && <ShareSheet subject={subject} onClose={() => setOpen(false)} />}
     </>
   );
-}
-
-/** Wraps the sheet that edits a subject. A member, who may not edit it, gets the share sheet. */
-export function OwnerOnly({
-  control: { target, close },
-  children
-}: PropsWithChildren<{ control: EntrySheetControl }>) {
-  const id = target?.id ?? null;
-  const subject = useRecord('Subject', id);
-  const sharing = useSharing(id ?? '');
-  if (id && sharing === undefined) return null;
-  if (!sharing?.isJoined) return children;
-  return subject && <ShareSheet subject={subject} onClose={close} />;
 }
