@@ -39,6 +39,16 @@ test('acceptance 7: A sees B’s 120 ml bottle after a sync, with B as its autho
   await expect(a.text(`${emailB} will lose Ada’s log too.`)).toBeVisible();
 });
 
+test('joining shows the shared baby, not the one that was in view', async ({
+  newDevice
+}) => {
+  const { b, code } = await caregivers(newDevice);
+  await b.tab('Baby').click();
+  await addBaby(b, 'Bo');
+  await join(b, code);
+  await expect(b.heading('Ada')).toBeVisible();
+});
+
 test('acceptance 8: a revoked member’s next refresh removes the baby', async ({
   newDevice
 }) => {

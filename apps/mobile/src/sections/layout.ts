@@ -17,6 +17,25 @@ export const recordsOf = (item: Switchable | Section) =>
     ({ records }) => records
   );
 
+export const hasFields = (
+  record: Record<string, unknown>,
+  match: object = {}
+) => Object.entries(match).every(([field, value]) => record[field] === value);
+
+/** The section that keeps a record, and the section or part whose switch hides it. */
+export const homeOf = (
+  registry: Registry,
+  type: string,
+  record: Record<string, unknown>
+) =>
+  registry
+    .flatMap(section => switchablesOf(section).map(item => ({ section, item })))
+    .find(({ item }) =>
+      item.records.some(
+        kept => kept.type === type && hasFields(record, kept.match)
+      )
+    );
+
 /** Puts a stored layout in order, with whatever it lacks appended and on. Unknown keys stay. */
 export function completeLayout(
   registry: Registry,

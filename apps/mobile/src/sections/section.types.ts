@@ -28,6 +28,8 @@ export interface Switchable {
   icon: LucideIcon;
   records: KeptRecords[];
   running?: RunningWork[];
+  /** If it keeps babies or people: makes one of them the one in view. */
+  chooseSubject?: (id: string) => void;
 }
 
 export interface Part extends Switchable {

@@ -1,6 +1,7 @@
 import Baby from 'lucide-react-native/icons/baby';
 import { t } from '@/i18n';
 import type { Section } from '@/sections/section.types';
+import { chosenBabyId } from './chosen-baby.store';
 
 export const babySection: Section = {
   key: 'baby',
@@ -12,5 +13,6 @@ export const babySection: Section = {
     { type: 'Subject', match: { kind: 'baby' } },
     { type: 'BabyEvent', entry: { date: 'at' } }
   ],
+  chooseSubject: chosenBabyId.set,
   parts: []
 };

@@ -1,10 +1,10 @@
 import { isRecordType, RECORD_TYPES } from '@logbook/core/records';
-import type { AnyRecord, Version } from '@logbook/core/versions';
+import type { Version } from '@logbook/core/versions';
 import type { Db } from '@/db/connection.types';
 import { recordTables } from '@/db/schema/records.schema';
 import { groupBy, sumOf } from '@/lib/utils/list.utils';
 import { summariseKept, whereKept } from '@/sections/kept.repository';
-import { recordsOf } from '@/sections/layout';
+import { hasFields, recordsOf } from '@/sections/layout';
 import type { Registry, Section } from '@/sections/section.types';
 import { countByType } from './holdings.repository';
 
@@ -58,13 +58,10 @@ export const tallyLogbook = async (
   ...countOutside(registry, await countByType(db))
 });
 
-const matches = (record: AnyRecord, match: object = {}) =>
-  Object.entries(match).every(([field, value]) => record[field] === value);
-
 export function tallyVersions(versions: Version[], registry: Registry): Tally {
   const byType = groupBy(versions, ({ type }) => type);
   const count = (type: string, match: object | undefined) =>
-    sumOf(byType.get(type) ?? [], ({ record }) => +matches(record, match));
+    sumOf(byType.get(type) ?? [], ({ record }) => +hasFields(record, match));
 
   return {
     sections: registry.map(section => ({

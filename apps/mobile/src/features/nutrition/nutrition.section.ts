@@ -4,6 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { t } from '@/i18n';
 import type { Part, Section } from '@/sections/section.types';
+import { chosenEaterId } from './chosen-eater.store';
 
 export const drinksPart: Part = {
   key: 'drinks',
@@ -28,7 +29,8 @@ export const peoplePart: Part = {
   icon: Users,
   records: [
     { type: 'Subject', match: { kind: 'person' }, entry: { date: 'createdAt' } }
-  ]
+  ],
+  chooseSubject: chosenEaterId.set
 };
 
 export const nutritionSection: Section = {

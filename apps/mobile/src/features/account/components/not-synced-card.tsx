@@ -2,25 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useSections } from '@/sections/hooks/use-sections.hook';
-import { isVisible, switchablesOf } from '@/sections/layout';
+import { homeOf, isVisible } from '@/sections/layout';
 import type { NotSynced } from '@/sync/not-synced.repository';
 import { inWords, showFields } from '../not-synced.utils';
 
 export function NotSyncedCard({ type, record, reason }: NotSynced) {
   const { t } = useTranslation();
   const { registry, layout } = useSections();
-  const keeper = registry
-    .flatMap(switchablesOf)
-    .find(({ records }) =>
-      records.some(
-        kept =>
-          kept.type === type &&
-          Object.entries(kept.match ?? {}).every(
-            ([name, value]) => record[name] === value
-          )
-      )
-    );
-  const isShown = !keeper || isVisible(registry, layout, keeper.key);
+  const home = homeOf(registry, type, record);
+  const isShown = !home || isVisible(registry, layout, home.item.key);
 
   return (
     <Card className="mb-3 gap-1">

@@ -24,7 +24,8 @@ import {
   type BabyEvent,
   type EventType
 } from '../baby-event.utils';
-import { chosenBabyId, useBabyLog } from '../hooks/use-baby-log.hook';
+import { chosenBabyId } from '../chosen-baby.store';
+import { useBabyLog } from '../hooks/use-baby-log.hook';
 import { BabyEventForm } from './baby-event-form';
 import { BabySummary } from './baby-summary';
 import { EVENT_ICONS, QuickButtons } from './quick-buttons';

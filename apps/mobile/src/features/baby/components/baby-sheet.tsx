@@ -11,7 +11,7 @@ import { pastDayInput } from '@/lib/forms/input-rules';
 import { useToday } from '@/lib/time/use-now.hook';
 import { SaveBar } from '@/sections/components/save-bar';
 import { useDraftForm } from '@/sections/hooks/use-draft-form.hook';
-import { chosenBabyId } from '../hooks/use-baby-log.hook';
+import { chosenBabyId } from '../chosen-baby.store';
 
 const rules = z.object({ name: nameField, birthDate: pastDayInput });
 

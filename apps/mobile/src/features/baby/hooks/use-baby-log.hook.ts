@@ -1,17 +1,11 @@
-import * as z from 'zod';
 import { useRead } from '@/db/use-logbook.hook';
 import { usePagedRead } from '@/features/logs/hooks/use-paged-read.hook';
 import { useSubjects } from '@/features/subjects/hooks/use-subjects.hook';
 import { useStored } from '@/lib/storage/stored-value';
-import { remembered } from '@/sections/remembered';
 import { eventsOfDay, latestEvents, listEvents } from '../baby.repository';
+import { chosenBabyId } from '../chosen-baby.store';
 
 const topics = ['BabyEvent'];
-
-export const chosenBabyId = remembered(
-  'baby/chosen',
-  z.string().nullable().catch(null)
-);
 
 /** The babies, and the one in view: the one chosen last, or the first if it has gone. */
 export function useBabies() {

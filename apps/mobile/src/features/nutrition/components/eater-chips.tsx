@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/ui/chip';
-import { chosenEaterId, type Eater } from '../hooks/use-eater.hook';
+import { chosenEaterId } from '../chosen-eater.store';
+import type { Eater } from '../hooks/use-eater.hook';
 
 export function EaterChips({
   eaters,

@@ -1,10 +1,9 @@
 import { ME } from '@logbook/core/ids';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
 import { useSubjects } from '@/features/subjects/hooks/use-subjects.hook';
 import { useStored } from '@/lib/storage/stored-value';
 import { useIsVisible } from '@/sections/hooks/use-sections.hook';
-import { remembered } from '@/sections/remembered';
+import { chosenEaterId } from '../chosen-eater.store';
 import { peoplePart } from '../nutrition.section';
 
 /** Me, or a tracked person. */
@@ -12,11 +11,6 @@ export interface Eater {
   id: string;
   name: string;
 }
-
-export const chosenEaterId = remembered(
-  'nutrition/eater',
-  z.string().catch(ME)
-);
 
 /** Me, then the people unless they are hidden. Undefined while they load. */
 export function useEaters(): Eater[] | undefined {

@@ -11,8 +11,8 @@ import { Screen } from '@/components/ui/screen';
 import { useEntrySheet } from '@/features/logs/hooks/use-entry-sheet.hook';
 import { ShareButton } from '@/features/sharing/components/share-sheet';
 import { useSubjects } from '@/features/subjects/hooks/use-subjects.hook';
+import { chosenEaterId } from '../chosen-eater.store';
 import { PersonSheet } from '../components/person-sheet';
-import { chosenEaterId } from '../hooks/use-eater.hook';
 import { peoplePart } from '../nutrition.section';
 
 function openDayOf(personId: string) {

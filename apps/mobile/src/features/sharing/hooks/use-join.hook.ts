@@ -4,22 +4,11 @@ import { notify } from '@/components/ui/snackbar.store';
 import { findRecord } from '@/db/record.repository';
 import { useLogbook } from '@/db/use-logbook.hook';
 import { openSection, useRegistry } from '@/sections/hooks/use-sections.hook';
-import { hidersOf, switchablesOf } from '@/sections/layout';
+import { hidersOf, homeOf } from '@/sections/layout';
 import { readLayout } from '@/sections/layout.store';
-import type { Registry } from '@/sections/section.types';
 import { setSwitch } from '@/sections/switching';
 import { apiOf, type Account } from '@/sync/account.store';
 import { syncNow } from '@/sync/sync.store';
-
-/** The section, and the part if any, that keeps subjects of a kind. */
-const homeOf = (registry: Registry, kind: string) =>
-  registry
-    .flatMap(section => switchablesOf(section).map(item => ({ section, item })))
-    .find(({ item }) =>
-      item.records.some(
-        kept => kept.type === 'Subject' && kept.match?.kind === kind
-      )
-    );
 
 /** Redeems a code and opens what it brought, offering to switch its section on if that is off. */
 export function useJoin(account: Account, onJoined: () => void) {
@@ -34,7 +23,7 @@ export function useJoin(account: Account, onJoined: () => void) {
     await syncNow().catch(() => {});
     const subject = await findRecord(db, 'Subject', subjectId);
     onJoined();
-    const home = subject && homeOf(registry, subject.kind);
+    const home = subject && homeOf(registry, 'Subject', subject);
     if (!home) return notify(t('sharing.joinedLater'));
 
     const { name } = subject;
@@ -50,6 +39,7 @@ export function useJoin(account: Account, onJoined: () => void) {
       if (!accepted) return;
       for (const { key } of hiders) setSwitch(registry, key, true);
     }
+    home.item.chooseSubject?.(subjectId);
     openSection(registry, home.section);
     notify(t('sharing.joined', { name }));
   };
