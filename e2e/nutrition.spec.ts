@@ -141,7 +141,10 @@ test('bad input gets a message under its field, and nothing is saved', async ({
   ]) {
     await app.fill({ Amount });
     await app.press('Save');
-    await expect(page.getByRole('alert')).toContainText(message);
+    await expect(page.getByRole('alert')).toContainText([
+      message,
+      'Not saved yet'
+    ]);
     await expect(app.field('Amount')).toHaveValue(Amount);
   }
   await app.expectAccessible();

@@ -140,7 +140,7 @@ test.describe('interval timers', () => {
       'Enter a number that is not negative.',
       'Enter a number, such as 12.',
       'Enter 1 or more.',
-      'Something above needs correcting.'
+      /^Not saved yet/
     ]);
     await expect(app.field('Preparation')).toHaveValue('abc');
     await app.expectAccessible();

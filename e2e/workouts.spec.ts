@@ -125,7 +125,8 @@ test('a schedule says what is wrong, and is reordered and edited', async ({
   await app.press('Save');
   await expect(app.page.getByRole('alert')).toHaveText([
     'This is needed.',
-    'Add at least 1.'
+    'Add at least 1.',
+    /^Not saved yet/
   ]);
   await addExercise(app, BENCH);
   await addExercise(app, 'Deadlift');
@@ -137,7 +138,8 @@ test('a schedule says what is wrong, and is reordered and edited', async ({
   });
   await expect(app.page.getByRole('alert')).toHaveText([
     'Enter 1,000 kg or less.',
-    'Enter 1 or more.'
+    'Enter 1 or more.',
+    /^Not saved yet/
   ]);
   await app.expectAccessible();
   await app.fill({ 'Sets: Dip': '1' });

@@ -21,6 +21,7 @@ export const common = {
   moveDown: 'Move down',
   move: '{{action}}: {{name}}',
   entryDeleted: 'Entry deleted.',
+  notSaved: 'Not saved yet. Check the marked field above.',
   draftKept: 'Your unsaved changes were kept.',
   units: { kg: 'kg', lb: 'lb', ml: 'ml', floz: 'fl oz' },
   minutes: '{{minutes, number}} min',

@@ -12,7 +12,6 @@ export const mood = {
   energyOptional: 'Energy (optional)',
   clear: 'Clear',
   chooseMood: 'Choose a mood.',
-  notSaved: 'Not saved yet. Check the marked field above.',
   score: '{{score, number}} · {{name}}',
   energyOf: 'Energy {{score, number}}',
   moods: {

@@ -26,7 +26,6 @@ export const routines = {
   modes: { time: 'Time', reps: 'Reps' },
   amounts: { time: 'Seconds', reps: 'Reps' },
   units: { time: 's', reps: 'reps' },
-  checkFields: 'Something above needs correcting.',
   cues: {
     title: 'Cues',
     sound: 'Sound',

@@ -9,13 +9,16 @@ interface Props {
     submit(): void;
     discard(): void;
     failure: string | null;
+    hasErrors: boolean;
     resumed: boolean;
   };
   label?: string;
+  /** In a screen's footer, where the field at fault may be scrolled out of sight. */
+  pinned?: boolean;
 }
 
 /** The end of every form: why a save failed, a way out of an old draft, and Save. */
-export function SaveBar({ form, label }: Props) {
+export function SaveBar({ form, label, pinned }: Props) {
   const { t } = useTranslation();
   return (
     <View className="gap-2">
@@ -31,7 +34,9 @@ export function SaveBar({ form, label }: Props) {
           />
         </View>
       )}
-      <ErrorLine error={form.failure} />
+      <ErrorLine
+        error={pinned && form.hasErrors ? t('common.notSaved') : form.failure}
+      />
       <Button label={label ?? t('common.save')} onPress={form.submit} />
     </View>
   );

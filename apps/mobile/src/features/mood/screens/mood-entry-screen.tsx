@@ -29,8 +29,6 @@ function MoodEditor({ day, tagSet }: { day: MoodDay; tagSet: TagSet }) {
   const tags = tagSet.tags.filter(
     ({ id, hidden }) => !hidden || onEntry.includes(id)
   );
-  // Save is pinned, so the field at fault may be scrolled out of sight.
-  const failure = form.hasErrors ? t('mood.notSaved') : form.failure;
 
   return (
     <Screen
@@ -47,7 +45,7 @@ function MoodEditor({ day, tagSet }: { day: MoodDay; tagSet: TagSet }) {
           />
         )
       }
-      footer={<SaveBar form={{ ...form, failure }} />}
+      footer={<SaveBar pinned form={form} />}
     >
       <DayField
         label={t('common.date')}

@@ -61,7 +61,7 @@ export function EntryPage({ eater, form, lead, children, ...header }: Props) {
               </Text>
             </View>
           )}
-          <SaveBar form={form} />
+          <SaveBar pinned form={form} />
         </>
       }
     >

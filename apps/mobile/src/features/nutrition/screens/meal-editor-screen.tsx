@@ -82,7 +82,7 @@ function MealEditor({
           />
         )
       }
-      footer={<SaveBar form={form} />}
+      footer={<SaveBar pinned form={form} />}
     >
       <TextField label={t('common.name')} {...form.bind('name')} />
       <Group title={t('nutrition.schedules.foods')}>

@@ -3,7 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/button';
 import { Group, RowCard } from '@/components/ui/card';
-import { ErrorLine, type Bound } from '@/components/ui/field-frame';
+import type { Bound } from '@/components/ui/field-frame';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
@@ -22,7 +22,6 @@ interface Props extends PropsWithChildren {
   /** Undefined for a new record. */
   id: string | undefined;
   form: Parameters<typeof SaveBar>[0]['form'] & {
-    hasErrors: boolean;
     bind: ((name: 'name') => Bound<string>) &
       ((name: 'sound' | 'voice') => Bound<boolean>);
   };
@@ -54,14 +53,7 @@ export function EditorScreen({ type, id, form, children }: Props) {
           />
         ) : null
       }
-      footer={
-        <>
-          <ErrorLine
-            error={form.hasErrors ? t('routines.checkFields') : null}
-          />
-          <SaveBar form={form} />
-        </>
-      }
+      footer={<SaveBar pinned form={form} />}
     >
       <TextField label={t('common.name')} {...form.bind('name')} />
       {children}

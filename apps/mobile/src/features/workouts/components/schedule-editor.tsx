@@ -90,7 +90,7 @@ export function ScheduleEditor({ schedule, exercises }: Props) {
           />
         )
       }
-      footer={<SaveBar form={form} />}
+      footer={<SaveBar pinned form={form} />}
     >
       <TextField label={t('common.name')} {...form.bind('name')} />
       <FieldFrame label={t('workouts.schedule.weekdays')}>
