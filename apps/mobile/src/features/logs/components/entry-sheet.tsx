@@ -1,8 +1,6 @@
 import type { RecordType } from '@logbook/core/records';
-import Trash from 'lucide-react-native/icons/trash';
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { IconButton } from '@/components/ui/button';
+import { DeleteButton } from '@/components/ui/delete-button';
 import { Sheet } from '@/components/ui/sheet';
 import type { Row } from '@/db/schema/records.schema';
 import { useRecord } from '@/db/use-logbook.hook';
@@ -35,7 +33,6 @@ export function EntrySheet<Type extends RecordType>({
   onDelete,
   children
 }: Props<Type>) {
-  const { t } = useTranslation();
   const deleteWithUndo = useDeleteWithUndo();
   const entry = useRecord(type, target?.id ?? null);
   if (!target || entry === undefined || (target.id && !entry)) return null;
@@ -54,14 +51,7 @@ export function EntrySheet<Type extends RecordType>({
       title={title(entry, variant)}
       onClose={close}
       actions={
-        entry && id ? (
-          <IconButton
-            icon={Trash}
-            tone="alarm"
-            label={t('common.delete')}
-            onPress={() => remove(entry, id)}
-          />
-        ) : null
+        entry && id ? <DeleteButton onPress={() => remove(entry, id)} /> : null
       }
     >
       <Fragment key={draftKey}>

@@ -1,8 +1,7 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { IconButton } from '@/components/ui/button';
 import { Chip, ChipRow } from '@/components/ui/chip';
+import { DeleteButton } from '@/components/ui/delete-button';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
@@ -123,14 +122,7 @@ export function TagSheet({
       onClose={close}
       actions={
         item &&
-        !isStandard(item.id) && (
-          <IconButton
-            icon={Trash}
-            tone="alarm"
-            label={t('common.delete')}
-            onPress={() => remove(item.id)}
-          />
-        )
+        !isStandard(item.id) && <DeleteButton onPress={() => remove(item.id)} />
       }
     >
       <Form key={draftKey} {...props} />

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, IconButton } from '@/components/ui/button';
+import { Button } from '@/components/ui/button';
 import { Group } from '@/components/ui/card';
 import { DayField } from '@/components/ui/date-field';
+import { DeleteButton } from '@/components/ui/delete-button';
 import { Screen } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
 import { showDay } from '@/lib/format/date.format';
@@ -35,16 +35,7 @@ function MoodEditor({ day, tagSet }: { day: MoodDay; tagSet: TagSet }) {
       back
       title={t(day.entry ? 'mood.edit' : 'mood.add')}
       subtitle={showDay(day.date, today)}
-      actions={
-        day.entry && (
-          <IconButton
-            icon={Trash}
-            tone="alarm"
-            label={t('common.delete')}
-            onPress={remove}
-          />
-        )
-      }
+      actions={day.entry && <DeleteButton onPress={remove} />}
       footer={<SaveBar pinned form={form} />}
     >
       <DayField

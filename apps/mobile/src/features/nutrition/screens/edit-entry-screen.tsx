@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '@/components/ui/button';
+import { DeleteButton } from '@/components/ui/delete-button';
 import { useLogbook, useRecord } from '@/db/use-logbook.hook';
 import { useDeleteWithUndo } from '@/features/logs/hooks/use-delete-with-undo.hook';
 import { Gone } from '@/sections/components/gone';
@@ -41,14 +40,7 @@ function EditEntry({ log, eater }: { log: FoodLog; eater: Eater }) {
       title={t('nutrition.entry.edit')}
       eater={eater}
       form={form}
-      actions={
-        <IconButton
-          icon={Trash}
-          tone="alarm"
-          label={t('common.delete')}
-          onPress={remove}
-        />
-      }
+      actions={<DeleteButton onPress={remove} />}
     />
   );
 }

@@ -2,12 +2,12 @@ import { nameField } from '@logbook/core/fields';
 import { LIST_LENGTH } from '@logbook/core/records';
 import { useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { Button, IconButton } from '@/components/ui/button';
+import { Button } from '@/components/ui/button';
 import { Group, RowCard } from '@/components/ui/card';
+import { DeleteButton } from '@/components/ui/delete-button';
 import { ErrorLine } from '@/components/ui/field-frame';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -72,16 +72,7 @@ function MealEditor({
     <Screen
       back
       title={t(`nutrition.schedules.${schedule ? 'edit' : 'add'}`)}
-      actions={
-        schedule && (
-          <IconButton
-            icon={Trash}
-            tone="alarm"
-            label={t('common.delete')}
-            onPress={() => remove(schedule.id)}
-          />
-        )
-      }
+      actions={schedule && <DeleteButton onPress={() => remove(schedule.id)} />}
       footer={<SaveBar pinned form={form} />}
     >
       <TextField label={t('common.name')} {...form.bind('name')} />

@@ -1,8 +1,7 @@
-import Trash from 'lucide-react-native/icons/trash';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '@/components/ui/button';
 import { Group, RowCard } from '@/components/ui/card';
+import { DeleteButton } from '@/components/ui/delete-button';
 import type { Bound } from '@/components/ui/field-frame';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
@@ -43,16 +42,7 @@ export function EditorScreen({ type, id, form, children }: Props) {
     <Screen
       back
       title={t(id ? `${texts}.edit` : `${texts}.add`)}
-      actions={
-        id ? (
-          <IconButton
-            icon={Trash}
-            tone="alarm"
-            label={t('common.delete')}
-            onPress={() => remove(id)}
-          />
-        ) : null
-      }
+      actions={id ? <DeleteButton onPress={() => remove(id)} /> : null}
       footer={<SaveBar pinned form={form} />}
     >
       <TextField label={t('common.name')} {...form.bind('name')} />

@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { Button, IconButton } from '@/components/ui/button';
+import { Button } from '@/components/ui/button';
 import { Group } from '@/components/ui/card';
 import { Chip, ChipRow } from '@/components/ui/chip';
+import { DeleteButton } from '@/components/ui/delete-button';
 import { ErrorLine, FieldFrame } from '@/components/ui/field-frame';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -77,10 +77,7 @@ export function ScheduleEditor({ schedule, exercises }: Props) {
       title={t(schedule ? 'workouts.schedule.edit' : 'workouts.schedule.add')}
       actions={
         schedule && (
-          <IconButton
-            icon={Trash}
-            tone="alarm"
-            label={t('common.delete')}
+          <DeleteButton
             onPress={() =>
               deleteWithUndo(
                 tx => tx.remove('Schedule', [schedule.id]),
