@@ -45,7 +45,7 @@ function createWriter(run: RunSql, change: LogbookChange) {
 
 /** Opens a logbook on a connection, upgrading its format if it is older. */
 export async function openLogbook({ run, close }: Connection) {
-  const wasUpgraded = await upgradeFormat(run);
+  await upgradeFormat(run);
   const listeners = new Set<(change: LogbookChange) => void>();
   const reader = { db: queryBuilderOver(run), ...createVersionReader(run) };
 
@@ -54,8 +54,6 @@ export async function openLogbook({ run, close }: Connection) {
   const mutex = new Mutex();
 
   return {
-    wasUpgraded,
-
     /** For reads. Inside `read` or `write` it would wait for ever: use the `db` handed in. */
     db: queryBuilderOver((sql, params) =>
       mutex.runExclusive(() => run(sql, params))

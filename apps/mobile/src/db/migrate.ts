@@ -9,12 +9,12 @@ export class NewerFormatError extends Error {}
 
 /**
  * Brings the database to today's format in one transaction, so that a failure
- * or a kill leaves the old one whole. Returns whether an older one was upgraded.
+ * or a kill leaves the old one whole.
  */
 export async function upgradeFormat(run: RunSql, steps = MIGRATION_STEPS) {
   const found = Number((await run('pragma user_version'))[0]?.[0]);
   if (found > steps.length) throw new NewerFormatError();
-  if (found === steps.length) return false;
+  if (found === steps.length) return;
 
   await atomically(run, async () => {
     for (const step of steps.slice(found)) {
@@ -22,5 +22,4 @@ export async function upgradeFormat(run: RunSql, steps = MIGRATION_STEPS) {
     }
     await run(`pragma user_version = ${steps.length}`);
   });
-  return found > 0;
 }

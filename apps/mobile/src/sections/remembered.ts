@@ -1,4 +1,4 @@
-import type * as z from 'zod';
+import * as z from 'zod';
 import { logbookFile } from '@/db/logbook-file.store';
 import {
   clearStoredUnder,
@@ -39,6 +39,12 @@ export function useRemembered<Value>(
   const stored = remembered(key, schema);
   return [useStored(stored), stored.set] as const;
 }
+
+const flagSchema = z.boolean().catch(false);
+
+/** Whether a sheet or picker is open, remembered. */
+export const useRememberedOpen = (key: MemoryKey) =>
+  useRemembered(key, flagSchema);
 
 /** Drops what is remembered under an owner or a key, or with none all of this logbook's. */
 export const forgetRemembered = (under?: string) =>

@@ -10,6 +10,7 @@ import { usePreferences } from '@/lib/storage/preferences.store';
 import {
   forgetRemembered,
   useRemembered,
+  useRememberedOpen,
   type MemoryKey
 } from '@/sections/remembered';
 import { useObstacle } from '../hooks/use-obstacle.hook';
@@ -17,8 +18,6 @@ import { useTypedQuestion } from '../hooks/use-typed-question.hook';
 import { AiNotice } from './ai-notice';
 import { ObstacleNote } from './obstacle-note';
 import { Waiting } from './waiting';
-
-const openSchema = z.boolean().catch(false);
 
 interface Asking<Answer> {
   assistant: 'food' | 'activity' | 'suggest';
@@ -80,7 +79,7 @@ export function AssistantButton<Answer>({
   const { t } = useTranslation();
   const { memoryKey, assistant } = asking;
   const { aiEnabled } = usePreferences();
-  const [open, setOpen] = useRemembered(`${memoryKey}/open`, openSchema);
+  const [open, setOpen] = useRememberedOpen(`${memoryKey}/open`);
   const [answer, setAnswer] = useRemembered(
     `${memoryKey}/answer`,
     answerSchema.nullable().catch(null)

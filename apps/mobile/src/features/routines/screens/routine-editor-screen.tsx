@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
 import { Button } from '@/components/ui/button';
 import { Group } from '@/components/ui/card';
 import { ErrorLine } from '@/components/ui/field-frame';
@@ -12,20 +11,18 @@ import { useCloseScreen } from '@/lib/platform/use-close-screen.hook';
 import { moveItem } from '@/lib/utils/list.utils';
 import { Gone } from '@/sections/components/gone';
 import { useDraftForm } from '@/sections/hooks/use-draft-form.hook';
-import { useRemembered } from '@/sections/remembered';
+import { useRememberedOpen } from '@/sections/remembered';
 import { EditorScreen } from '../components/editor-screen';
 import { StepCard } from '../components/step-card';
 import { routineRules, routineValues, withStep } from '../editor-rules';
 import { useEdited } from '../hooks/use-edited.hook';
-
-const flagSchema = z.boolean().catch(false);
 
 export function RoutineEditorScreen() {
   const { t } = useTranslation();
   const { write } = useLogbook();
   const exercises = useExercises();
   const { id, record, isGone } = useEdited('Routine');
-  const [picking, setPicking] = useRemembered('routines/picking', flagSchema);
+  const [picking, setPicking] = useRememberedOpen('routines/picking');
   const form = useDraftForm({
     key: `routines/draft/${id}`,
     initial: routineValues(record ?? null),

@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
 import { Button } from '@/components/ui/button';
 import { Group } from '@/components/ui/card';
 import { Chip, ChipRow } from '@/components/ui/chip';
@@ -19,7 +18,7 @@ import { usePreferences } from '@/lib/storage/preferences.store';
 import { moveItem } from '@/lib/utils/list.utils';
 import { SaveBar } from '@/sections/components/save-bar';
 import { useDraftForm } from '@/sections/hooks/use-draft-form.hook';
-import { useRemembered } from '@/sections/remembered';
+import { useRememberedOpen } from '@/sections/remembered';
 import {
   itemDraft,
   newItemDraft,
@@ -41,10 +40,7 @@ export function ScheduleEditor({ schedule, exercises }: Props) {
   const { write } = useLogbook();
   const { weightUnit } = usePreferences();
   const deleteWithUndo = useDeleteWithUndo();
-  const [picking, setPicking] = useRemembered(
-    'workouts/picking/schedule',
-    z.boolean().catch(false)
-  );
+  const [picking, setPicking] = useRememberedOpen('workouts/picking/schedule');
   const form = useDraftForm({
     key: `workouts/schedule/${schedule?.id ?? 'new'}`,
     initial: {

@@ -3,7 +3,6 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import * as z from 'zod';
 import { Button } from '@/components/ui/button';
 import { RowCard } from '@/components/ui/card';
 import { EmptyHint } from '@/components/ui/empty-hint';
@@ -17,7 +16,7 @@ import type { Exercises } from '@/features/exercises/exercise.repository';
 import { useExercises } from '@/features/exercises/hooks/use-exercises.hook';
 import { useStored } from '@/lib/storage/stored-value';
 import { Gone } from '@/sections/components/gone';
-import { useRemembered } from '@/sections/remembered';
+import { useRememberedOpen } from '@/sections/remembered';
 import { ExerciseBlock } from '../components/exercise-block';
 import { RestBar } from '../components/rest-bar';
 import { RunningTotals } from '../components/totals-card';
@@ -58,10 +57,7 @@ function RunningWorkout({
   const { t } = useTranslation();
   const { write } = useLogbook();
   const { finish, discard } = useSessionEnd(workout);
-  const [picking, setPicking] = useRemembered(
-    'workouts/picking/session',
-    z.boolean().catch(false)
-  );
+  const [picking, setPicking] = useRememberedOpen('workouts/picking/session');
   const { session, sets } = workout;
   const isEmpty = sets.length === 0;
   const addButton = (
