@@ -178,6 +178,7 @@ test('a meal schedule is applied once to the chosen day and meal, less a deleted
   await app.fill({ Serving: '50', [KCAL]: '100' });
   await app.dialog.getByLabel('Name').fill('Beans');
   await app.button('Save', app.dialog).click();
+  await expect(app.dialog).toBeHidden();
   await app.fill({ 'Amount of Rice': '100', 'Amount of Beans': '80' });
   await app.expectAccessible();
   await app.press('Save');

@@ -157,6 +157,7 @@ test.describe('interval timers', () => {
     await app.fill({ Work: '3600' });
     await expect(app.text('99:00:00 in all')).toBeVisible();
     await app.button('Save').dblclick();
+    await expect(app.button('Save')).toBeHidden();
     await app.restart('/routines/timers');
     await expect(app.row(/^Sprints/)).toHaveCount(1);
   });
