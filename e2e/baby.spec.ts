@@ -119,7 +119,7 @@ test.describe('in New York, on the night after the clocks went forward', () => {
     await addBottle(app, '100');
     await page.clock.fastForward('01:00:00');
     await expect(app.text('Monday 9 March')).toBeVisible();
-    await expect(app.text(/^1 h \d min ago$|^59 min ago$/)).toBeVisible();
+    await expect(app.text(/^1 h( \d min)? ago$|^59 min ago$/)).toBeVisible();
 
     await addBottle(app, '80');
     await app.press('Breast');
@@ -131,4 +131,21 @@ test.describe('in New York, on the night after the clocks went forward', () => {
       'Yesterday2 feeds · 100 ml · 20 min'
     );
   });
+});
+
+test('a first feed opens ready to type, and the summary agrees with the day’s total', async ({
+  app
+}) => {
+  await start(app);
+  await app.press('Bottle');
+  await expect(app.field('Amount')).toBeFocused();
+  await app.saveSheet({ Amount: '120' });
+  await app.press('Breast');
+  await app.saveSheet({ Duration: '60' });
+  await app.openSettings();
+  await app.radio('fl oz').click();
+  await app.press('Back');
+  await app.tab('Baby').click();
+  await expect(app.text(/^4\.06 fl oz$/)).toBeVisible();
+  await expect(app.text('2 feeds · 4.06 fl oz · 1 h')).toHaveText(/1 h$/);
 });

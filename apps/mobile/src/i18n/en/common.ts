@@ -26,6 +26,7 @@ export const common = {
   units: { kg: 'kg', lb: 'lb', ml: 'ml', floz: 'fl oz' },
   minutes: '{{minutes, number}} min',
   hours: '{{hours, number}} h {{minutes, number}} min',
+  wholeHours: '{{hours, number}} h',
   days_one: '{{count}} day',
   days_other: '{{count}} days',
   input: {

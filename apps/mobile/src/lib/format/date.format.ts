@@ -41,9 +41,10 @@ export function showSpan(ms: number) {
   const minutes = Math.max(0, Math.floor(ms / 60_000));
   const hours = Math.floor(minutes / 60);
   if (hours >= 48) return t('common.days', { count: Math.floor(hours / 24) });
-  return hours
+  if (!hours) return t('common.minutes', { minutes });
+  return minutes % 60
     ? t('common.hours', { hours, minutes: minutes % 60 })
-    : t('common.minutes', { minutes });
+    : t('common.wholeHours', { hours });
 }
 
 /** Whole seconds as a clock shows them: `1:30`, `1:02:05`. */

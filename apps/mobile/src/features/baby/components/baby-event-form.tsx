@@ -103,6 +103,7 @@ export function BabyEventForm({
     <>
       <NumberField
         {...amountField}
+        autoFocus={!typed}
         whole={measure !== 'ml'}
         {...form.bind('amount')}
         onSubmitEditing={form.submit}

@@ -47,7 +47,7 @@ export function BabySummary({
       <Figures
         items={[
           { label: t('baby.feedsToday'), value: showNumber(feeds) },
-          { label: t('baby.milk'), value: showMeasure(ml, volumeUnit, 1) },
+          { label: t('baby.milk'), value: showMeasure(ml, volumeUnit) },
           ...(minutes
             ? [{ label: t('baby.atBreast'), value: showMinutes(minutes) }]
             : []),
