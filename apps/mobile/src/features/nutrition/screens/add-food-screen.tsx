@@ -1,7 +1,5 @@
 import { router } from 'expo-router';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -58,16 +56,14 @@ export function AddFoodScreen() {
             <View className="flex-row flex-wrap gap-2">
               <Button
                 look="outlined"
-                icon={ScanBarcode}
                 label={t('nutrition.scan.title')}
-                className="grow px-1"
+                className="grow px-2"
                 onPress={() => router.navigate('/nutrition/scan')}
               />
               <Button
                 look="outlined"
-                icon={ClipboardList}
                 label={t('nutrition.schedules.title')}
-                className="grow px-1"
+                className="grow px-2"
                 onPress={() => router.navigate('/nutrition/meals')}
               />
             </View>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Card, Group } from '@/components/ui/card';
+import { Card } from '@/components/ui/card';
 import { Figures } from '@/components/ui/figures';
+import { Text } from '@/components/ui/text';
 import { useClock } from '@/features/clocks/hooks/use-clock.hook';
 import { showNumber } from '@/lib/format/number.format';
 import { useStored } from '@/lib/storage/stored-value';
@@ -23,15 +24,16 @@ export function TodayCard({ withTimers }: { withTimers: boolean }) {
   ) => ({ label: t(label, { count }), value: showNumber(count) });
 
   return (
-    <Group title={t('common.today')}>
-      <Card>
-        <Figures
-          items={[
-            figure('routines.doneToday', routines),
-            ...(withTimers ? [figure('routines.timers.doneToday', timers)] : [])
-          ]}
-        />
-      </Card>
-    </Group>
+    <Card className="gap-1">
+      <Text variant="overline" tone="soft">
+        {t('common.today')}
+      </Text>
+      <Figures
+        items={[
+          figure('routines.doneToday', routines),
+          ...(withTimers ? [figure('routines.timers.doneToday', timers)] : [])
+        ]}
+      />
+    </Card>
   );
 }

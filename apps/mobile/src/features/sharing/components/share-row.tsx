@@ -26,6 +26,8 @@ export function ShareRow({ share, onRevoke }: Props) {
       <View className="flex-1">
         <Text
           selectable
+          // A code is read out or copied whole, so it keeps to one line.
+          maxFontSizeMultiplier={isMember ? 2 : 1}
           variant={isMember ? 'body' : 'heading'}
           className={isMember ? 'font-medium' : 'tracking-widest'}
         >
