@@ -19,7 +19,7 @@ export const SheetFrame: typeof Native.SheetFrame = ({
     <PaletteScope className="flex-1 items-center justify-end">
       <View className="absolute inset-0 bg-veil" onPointerDown={onClose} />
       <View className="max-h-[92%] w-full max-w-2xl rounded-t-xl bg-surface pt-2">
-        <ScrollView>{children}</ScrollView>
+        <ScrollView className="outline-none">{children}</ScrollView>
       </View>
     </PaletteScope>
   </Modal>

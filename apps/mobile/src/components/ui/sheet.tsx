@@ -28,7 +28,12 @@ export function Sheet({ open, title, onClose, actions, children }: Props) {
   return (
     <SheetFrame label={title} onClose={onClose}>
       <View className="flex-row items-center pl-4 pr-1">
-        <Text variant="title" role="heading" className="flex-1">
+        <Text
+          variant="title"
+          role="heading"
+          numberOfLines={2}
+          className="min-w-0 flex-1"
+        >
           {title}
         </Text>
         {actions}

@@ -1,8 +1,16 @@
-import type { KeyboardEvent } from 'react';
-import { Platform, Pressable, type PressableProps } from 'react-native';
+import { useId, type KeyboardEvent } from 'react';
+import {
+  Platform,
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps
+} from 'react-native';
+import { isSecondTap } from '@/lib/platform/second-tap';
 import { classes } from '@/lib/utils/classes.utils';
 
 type Props = Omit<PressableProps, 'onPress'> & { onPress: () => void };
+
+let lastPressed: string | undefined;
 
 /** Anything that can be pressed: it dims and shrinks a little under the thumb. */
 export function Tappable({
@@ -11,6 +19,15 @@ export function Tappable({
   onPress,
   ...props
 }: Props) {
+  const id = useId();
+
+  // The first half of a double tap on Save uncovers another button, which nobody aimed at.
+  function press(event: GestureResponderEvent) {
+    if (isSecondTap(event) && lastPressed !== id) return;
+    lastPressed = id;
+    onPress();
+  }
+
   // A browser presses buttons with the space bar, but leaves other roles to us.
   const keys = Platform.OS === 'web' &&
     role !== 'button' && {
@@ -24,7 +41,7 @@ export function Tappable({
   return (
     <Pressable
       role={role}
-      onPress={() => onPress()}
+      onPress={press}
       className={classes(
         'active:opacity-70 motion-safe:active:scale-[0.98]',
         props.disabled && 'opacity-40',
