@@ -1,5 +1,6 @@
 import type { FieldsOf, RecordOf, RecordType } from '@logbook/core/records';
 import {
+  ACCOUNT_SCOPE,
   parseRecord,
   scopeOf,
   stampAfter,
@@ -116,6 +117,15 @@ export function createRecordEditor(
         const records = group.map(version => version.record);
         const ids = records.map(record => record.id);
         await put(type, records, await storedById(type, ids));
+      }
+      // A share may have ended since, which would leave its logs with no subject.
+      const scopes = new Set(versions.map(version => version.scope));
+      scopes.delete(ACCOUNT_SCOPE);
+      const subjects = await versionsOf('Subject', [...scopes]);
+      if (
+        subjects.filter(({ record }) => !record.deleted).length < scopes.size
+      ) {
+        throw new RecordGoneError();
       }
     }
   };

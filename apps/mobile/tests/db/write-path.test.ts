@@ -133,3 +133,15 @@ test('an entry stays with its subject, and goes when that scope is forgotten', a
   expect(await logbook.db.select().from(babyEventTable)).toEqual([]);
   expect(await logbook.db.$count(ledgerTable)).toBe(SAMPLE_RECORDS.length - 2);
 });
+
+test('an entry is not restored once its subject has gone', async () => {
+  const logbook = await openTestLogbook();
+  await saveSamples(logbook);
+  const [{ id }] = await logbook.db.select().from(babyEventTable);
+  const removed = await logbook.write(tx => tx.remove('BabyEvent', [id]));
+  await logbook.write(tx => tx.forget(SAMPLE_IDS.baby));
+  await expect(logbook.write(tx => tx.restore(removed))).rejects.toThrow(
+    RecordGoneError
+  );
+  expect(await logbook.db.select().from(babyEventTable)).toEqual([]);
+});
