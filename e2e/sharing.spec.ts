@@ -165,16 +165,19 @@ test('erasing Baby tells the owner who else loses it, and a member only leaves',
   await addBottle(b, '70');
   await sync(b);
   await sync(a);
+  await b.setSwitches({ Baby: false });
   for (const app of [a, b]) {
     await app.restart('/settings/data');
     await app.row(/Baby/).click();
   }
   await expect(a.dialog).toContainText(`${emailB} will lose Ada’s log too.`);
   await expect(b.dialog).toContainText(
-    `You leave Ada’s log, which ${emailA} keeps.`
+    `You leave a shared log, which ${emailA} keeps.`
   );
   await b.dialog.getByRole('button', { name: /^Erase/ }).click();
   await expect(b.dialog).toBeHidden();
+  await b.restart('/more');
+  await b.setSwitches({ Baby: true });
 
   for (const app of [b, a]) {
     await app.restart('/more');

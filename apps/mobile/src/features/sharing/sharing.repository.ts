@@ -5,7 +5,13 @@ import { scopeTable } from '@/db/schema/sync.schema';
 import { t } from '@/i18n';
 
 /** One sentence for each shared subject among `subjectIds`, or among all: what removing it does to others. */
-export async function effectsOnOthers(db: Db, subjectIds?: string[]) {
+export async function effectsOnOthers(
+  db: Db,
+  subjectIds?: string[],
+  withNames = true
+) {
+  const log = (name: string) =>
+    withNames ? t('sharing.logOf', { name }) : t('sharing.aLog');
   const rows = await db
     .select({ name: subjectTable.name, known: scopeTable })
     .from(subjectTable)
@@ -14,9 +20,10 @@ export async function effectsOnOthers(db: Db, subjectIds?: string[]) {
   return rows.flatMap(
     ({ name, known: { scope, isJoined, owner, members } }) => {
       if (subjectIds && !subjectIds.includes(scope)) return [];
-      if (isJoined) return t('sharing.youLeave', { name, email: owner.email });
+      if (isJoined)
+        return t('sharing.youLeave', { log: log(name), email: owner.email });
       const emails = members.map(({ email }) => email).join(', ');
-      return emails ? t('sharing.othersLose', { name, emails }) : [];
+      return emails ? t('sharing.othersLose', { log: log(name), emails }) : [];
     }
   );
 }

@@ -21,8 +21,10 @@ export const sharing = {
   leaveTitle: 'Leave {{name}}?',
   leaveMessage:
     'The log is removed from your devices. {{email}} keeps all of it, your entries included.',
-  youLeave: 'You leave {{name}}’s log, which {{email}} keeps.',
-  othersLose: '{{emails}} will lose {{name}}’s log too.',
+  logOf: '{{name}}’s log',
+  aLog: 'a shared log',
+  youLeave: 'You leave {{log}}, which {{email}} keeps.',
+  othersLose: '{{emails}} will lose {{log}} too.',
   by: 'By {{name}}',
   byYou: 'By you',
   join: 'Join share',

@@ -5,7 +5,8 @@ import { useOnce } from '@/components/ui/use-once.hook';
 import { useLogbook, useRead } from '@/db/use-logbook.hook';
 import { effectsOnOthers } from '@/features/sharing/sharing.repository';
 import { t } from '@/i18n';
-import { useRegistry } from '@/sections/hooks/use-sections.hook';
+import { useRegistry, useSections } from '@/sections/hooks/use-sections.hook';
+import { isOn, switchablesOf } from '@/sections/layout';
 import type { Section } from '@/sections/section.types';
 import { useAccount } from '@/sync/account.store';
 import { readKeeper } from '@/sync/keeper.repository';
@@ -20,16 +21,22 @@ export function useEraseReach(section: Section | null) {
     readKeeper
   );
 
+  // A name is content, which a hidden section never shows.
+  const { registry, layout } = useSections();
+  const withNames = (section ? [section] : registry)
+    .flatMap(switchablesOf)
+    .every(({ key }) => isOn(layout, key));
   const others =
     useRead(
       {
-        key: ['erase', 'others', section?.key],
+        key: ['erase', 'others', section?.key, withNames],
         topics: [SYNC_TOPIC, 'Subject']
       },
       async db =>
         effectsOnOthers(
           db,
-          section ? await subjectIdsOf(db, section) : undefined
+          section ? await subjectIdsOf(db, section) : undefined,
+          withNames
         )
     ) ?? [];
 
