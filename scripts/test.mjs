@@ -1,18 +1,15 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { availableParallelism } from 'node:os';
 import { node, npm, ROOT, run } from './run.mjs';
 
-// Each core takes the next group, longest first. The first two checks both run
-// Metro, whose NativeWind plugin keeps its output in one shared folder.
-const GROUPS = [
-  ['test:browser', 'test:bundles'],
+// The checks of one stage run together. A test runner takes every core by
+// itself, and beside another its tests would time out.
+const STAGES = [
+  ['format:check', 'lint', 'knip', 'typecheck'],
   ['test:unit'],
   ['test:native'],
-  ['lint'],
-  ['typecheck'],
-  ['knip'],
-  ['format:check']
+  ['test:browser'],
+  ['test:bundles']
 ];
 
 /** Output is held until the check ends, so that two never interleave. */
@@ -39,15 +36,10 @@ async function check(name) {
 
 run(node('scripts/install.mjs', 'sqlite', 'browser'));
 
-const waiting = GROUPS.values();
 const results = [];
-await Promise.all(
-  Array.from({ length: availableParallelism() }, async () => {
-    for (const group of waiting) {
-      for (const name of group) results.push(await check(name));
-    }
-  })
-);
+for (const stage of STAGES) {
+  results.push(...(await Promise.all(stage.map(check))));
+}
 
 console.log(['Summary', ...results.map(({ line }) => line)].join('\n  '));
 if (!results.every(({ passed }) => passed)) process.exitCode = 1;
