@@ -29,6 +29,8 @@ export async function addRoutine(
   await app.fill({ Name: name });
   for (const exercise of exercises) await addStep(app, exercise);
   await save(app, voice);
+  // Until the list is read again, the main button is still "Add routine".
+  await expect(app.button(`Play ${name}`)).toBeVisible();
 }
 
 /** From the list of timers. By default: 5 s, then three rounds of 20 s and 10 s. */
