@@ -1,7 +1,5 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
-import { onHistoryMove } from '@/lib/platform/history';
 import { PaletteScope } from '@/theme/palette-scope';
 import { Button } from './button';
 import { Card } from './card';
@@ -11,8 +9,6 @@ import { Text } from './text';
 export function QuestionDialog() {
   const { t } = useTranslation();
   const { open } = useQuestion();
-  // A question must not outlive the screen that asked it.
-  useEffect(() => onHistoryMove(() => open?.answer(false)), [open]);
   if (!open) return null;
   const { title, message, action, destructive = true, answer } = open;
 

@@ -1,5 +1,2 @@
 /** A phone has no history but the navigators' own, from which hidden sections are removed. */
 export const cameFromHistory = (): boolean => false;
-
-export const onHistoryMove: (listener: () => void) => () => void =
-  () => () => {};

@@ -11,9 +11,3 @@ for (const event of ['pointerdown', 'keydown']) {
 
 /** Whether the browser's Back or Forward led here, and not a link or a press. */
 export const cameFromHistory: typeof Native.cameFromHistory = () => fromHistory;
-
-/** Listens for the browser's Back and Forward, until the result is called. */
-export const onHistoryMove: typeof Native.onHistoryMove = listener => {
-  addEventListener('popstate', listener);
-  return () => removeEventListener('popstate', listener);
-};
