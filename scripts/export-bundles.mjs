@@ -1,7 +1,7 @@
 // Bundling for the phones catches imports that only the web accepts.
 import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
-import { node, ROOT, run } from './run.mjs';
+import { node, ROOT, run, runExpo } from './run.mjs';
 
 const OUT = join(ROOT, '.cache/bundles');
 const ANDROID_BUDGET_BYTES = 5_700_000;
@@ -11,20 +11,13 @@ run(node('scripts/install.mjs'));
 // The Hermes compiler has no build for Linux on Arm.
 const hasHermes = process.platform !== 'linux' || process.arch === 'x64';
 
-run(
-  node(
-    join(ROOT, 'node_modules/expo/bin/cli'),
-    'export',
-    '--platform=ios',
-    '--platform=android',
-    '--source-maps',
-    `--output-dir=${OUT}`,
-    ...(hasHermes ? [] : ['--no-bytecode'])
-  ),
-  {
-    cwd: join(ROOT, 'apps/mobile'),
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }
-  }
+runExpo(
+  'export',
+  '--platform=ios',
+  '--platform=android',
+  '--source-maps',
+  `--output-dir=${OUT}`,
+  ...(hasHermes ? [] : ['--no-bytecode'])
 );
 
 function sizeOf(platform) {
