@@ -149,7 +149,7 @@ test('a person is shared like a baby', async ({ newDevice }) => {
 
   for (const app of [a, b]) {
     await app.restart('/nutrition/supplements');
-    await app.text(/^Nan$/).click();
+    await app.radio('Nan').click();
   }
   await b.press('Add supplement');
   await b.saveSheet({ Name: 'Iron', Dose: '14 mg' });

@@ -7,10 +7,9 @@ import {
 } from 'react-native';
 import { isSecondTap } from '@/lib/platform/second-tap';
 import { classes } from '@/lib/utils/classes.utils';
+import { lastPress, notePress } from './last-press';
 
 type Props = Omit<PressableProps, 'onPress'> & { onPress: () => void };
-
-let lastPressed: string | undefined;
 
 /** Anything that can be pressed: it dims and shrinks a little under the thumb. */
 export function Tappable({
@@ -23,8 +22,8 @@ export function Tappable({
 
   // The first half of a double tap on Save uncovers another button, which nobody aimed at.
   function press(event: GestureResponderEvent) {
-    if (isSecondTap(event) && lastPressed !== id) return;
-    lastPressed = id;
+    if (isSecondTap(event) && lastPress()?.control !== id) return;
+    notePress(id);
     onPress();
   }
 

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { reportFailure } from './failure.utils';
+import { lastPress } from './last-press';
 
 const DOUBLE_TAP_MS = 500;
 
@@ -7,14 +8,20 @@ const DOUBLE_TAP_MS = 500;
 export function useOnce<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>
 ) {
-  const blockedUntil = useRef(0);
+  const isRunning = useRef(false);
+  const previous = useRef({ at: 0, press: lastPress() });
 
   return (...args: Args) => {
-    const tappedAt = Date.now();
-    if (tappedAt < blockedUntil.current) return;
-    blockedUntil.current = Infinity;
+    const now = { at: Date.now(), press: lastPress() };
+    const isDoubleTap =
+      now.press === previous.current.press &&
+      now.at - previous.current.at < DOUBLE_TAP_MS;
+    if (isRunning.current || isDoubleTap) return;
+
+    previous.current = now;
+    isRunning.current = true;
     void action(...args)
       .catch(reportFailure)
-      .finally(() => (blockedUntil.current = tappedAt + DOUBLE_TAP_MS));
+      .finally(() => (isRunning.current = false));
   };
 }
