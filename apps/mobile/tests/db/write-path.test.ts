@@ -145,3 +145,12 @@ test('an entry is not restored once its subject has gone', async () => {
   );
   expect(await logbook.db.select().from(babyEventTable)).toEqual([]);
 });
+
+test('a fraction reads back to its last digit', async () => {
+  const logbook = await openTestLogbook();
+  const kg = 0.1 + 0.2;
+  const { id } = await logbook.write(tx =>
+    tx.save('WeightLog', { ...weighIn, kg })
+  );
+  expect((await versionOf(logbook, 'WeightLog', id)).record.kg).toBe(kg);
+});
