@@ -73,9 +73,7 @@ test('fluid ounces are shown as typed, and saving in them leaves the ml alone', 
   app
 }) => {
   const chooseUnit = async unit => {
-    await app.openSettings();
-    await app.radio(unit).click();
-    await app.press('Back');
+    await app.setUnit(unit);
     await app.tab('Baby').click();
   };
   await start(app);

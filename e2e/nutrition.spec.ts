@@ -214,9 +214,7 @@ test('drinks are shown in either unit, and saving in ounces leaves the ml alone'
   app
 }) => {
   const chooseUnit = async unit => {
-    await app.openSettings();
-    await app.radio(unit).click();
-    await app.press('Back');
+    await app.setUnit(unit);
     await app.tab('Nutrition').click();
   };
   await start(app);

@@ -7,9 +7,7 @@ const chartOf = app => app.page.getByRole('img', { name: /^Weight chart/ });
 const rowsOf = app => app.row(/^[\d.,]+ (kg|lb)/);
 
 async function chooseUnit(app, unit) {
-  await app.openSettings();
-  await app.radio(unit).click();
-  await app.press('Back');
+  await app.setUnit(unit);
   await openWeight(app);
 }
 

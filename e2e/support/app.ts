@@ -59,6 +59,12 @@ export function drive(page) {
       await app.press('Back');
       await expect(app.tab('More')).toBeVisible();
     },
+    /** Chooses a unit in Settings, and ends on More. */
+    async setUnit(unit) {
+      await app.openSettings();
+      await app.radio(unit).click();
+      await app.press('Back');
+    },
     /** Sets switches, as in `{ Baby: false }`, and ends on More. */
     async setSwitches(positions) {
       await app.openSettings('Sections');
