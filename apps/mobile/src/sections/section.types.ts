@@ -1,6 +1,7 @@
 import type { RecordOf, RecordType } from '@logbook/core/records';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType } from 'react';
+import type { Db } from '@/db/connection.types';
 
 /** Records of one type that a section keeps. */
 export type KeptRecords = {
@@ -20,6 +21,11 @@ export interface RunningWork {
   Driver: ComponentType;
 }
 
+export type Cell = string | number | null | undefined;
+
+/** Reads a log as a line of headings and its rows, oldest first. */
+export type CsvLog = (db: Db) => Promise<Cell[][]>;
+
 /** Anything with a switch: a section, or a part of one. */
 export interface Switchable {
   /** Stored in settings and backups, so it never changes. */
@@ -27,6 +33,7 @@ export interface Switchable {
   title: () => string;
   icon: LucideIcon;
   records: KeptRecords[];
+  csv?: CsvLog;
   running?: RunningWork[];
   /** If it keeps babies or people: makes one of them the one in view. */
   chooseSubject?: (id: string) => void;
@@ -50,8 +57,6 @@ export interface Section extends Switchable {
   placement: 'tab' | 'more';
   parts: Part[];
   pages?: SharedPage[];
-  /** What its entries can point at that is in code, so that an export can name it. */
-  builtIns?: () => { id: string; name: string }[];
 }
 
 /** Every section, in the default order. */

@@ -4,26 +4,46 @@ import { expect, test } from 'vitest';
 import { csvLogsOf, exportCsv, toCsv } from '@/features/backup/export-csv';
 import { changePreferences } from '@/lib/storage/preferences.store';
 import { REGISTRY } from '@/providers/registry';
-import { recordsOf } from '@/sections/layout';
-import { fullApp } from './support';
+import { switchablesOf } from '@/sections/layout';
+import { fullApp, newApp } from './support';
 
-const rowsOf = async (logbook, type) =>
-  Papa.parse(await exportCsv(logbook, REGISTRY, type), {
-    header: true,
-    skipEmptyLines: true
-  }).data;
+const LOGS = csvLogsOf(REGISTRY);
+const textOf = (logbook, key) =>
+  exportCsv(logbook, LOGS.find(log => log.key === key).csv);
+const rowsOf = async (logbook, key) =>
+  Papa.parse(await textOf(logbook, key), { header: true, skipEmptyLines: true })
+    .data;
 
 test('every dated log has a CSV file, with names in place of ids', async () => {
   const { logbook } = await fullApp();
-  const logs = REGISTRY.flatMap(recordsOf)
-    .filter(({ entry }) => entry && entry.date !== 'createdAt')
-    .map(({ type }) => type);
-  expect(csvLogsOf(REGISTRY).map(({ type }) => type)).toEqual(logs);
-  for (const type of logs) {
-    const rows = await rowsOf(logbook, type);
+  const keys = REGISTRY.flatMap(switchablesOf)
+    .filter(({ records }) =>
+      records.some(({ entry }) => entry && entry.date !== 'createdAt')
+    )
+    .map(({ key }) => key);
+  expect(LOGS.map(({ key }) => key)).toEqual(keys);
+  for (const key of keys) {
+    const rows = await rowsOf(logbook, key);
     expect(rows).not.toEqual([]);
-    expect(JSON.stringify(rows)).not.toMatch(/-4000-|-8000-|backup\./);
+    expect(JSON.stringify(rows)).not.toMatch(/-4000-|-8000-|csv\./);
   }
+});
+
+test.each(
+  Object.entries({
+    workouts:
+      'Start,End,Workout,Exercise,Set,Weight (kg),Reps,Seconds,Done,Calories (kcal)',
+    nutrition:
+      'Date,For,Meal,Food,Amount (g),Calories (kcal),Protein (g),Carbohydrates (g),Fat (g)',
+    drinks: 'Time,For,Drink,Amount (ml)',
+    supplements: 'Time,For,Supplement,Dose',
+    mood: 'Date,Mood,Energy,Tags,Note',
+    baby: 'Time,For,Event,Amount (ml),Minutes,Side,Count,Note',
+    weight: 'Date,Weight (kg)'
+  })
+)('%s has the columns that spreadsheets rely on', async (key, headings) => {
+  const { logbook } = await newApp();
+  expect((await textOf(logbook, key)).trim()).toBe(headings);
 });
 
 test('rows name their exercise, person and tags, in the user’s units', async () => {
@@ -34,12 +54,12 @@ test('rows name their exercise, person and tags, in the user’s units', async (
       tagIds: [fixedId('tag', 1), fixedId('tag', 2)]
     })
   );
-  expect(await rowsOf(logbook, 'Session')).toMatchObject([
+  expect(await rowsOf(logbook, 'workouts')).toMatchObject([
     { Exercise: 'Sled push', Set: '1', 'Weight (lb)': '135', Done: 'yes' }
   ]);
-  const eaten = await rowsOf(logbook, 'FoodLog');
+  const eaten = await rowsOf(logbook, 'nutrition');
   expect(eaten.map(row => row.For).sort()).toEqual(['Me', 'Nan']);
-  expect(await rowsOf(logbook, 'MoodEntry')).toMatchObject([
+  expect(await rowsOf(logbook, 'mood')).toMatchObject([
     { Date: '2027-01-03', Tags: 'Happy, Calm', Note: 'Café in the sun' }
   ]);
 });

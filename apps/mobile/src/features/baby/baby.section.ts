@@ -1,6 +1,7 @@
 import Baby from 'lucide-react-native/icons/baby';
 import { t } from '@/i18n';
 import type { Section } from '@/sections/section.types';
+import { babyCsv } from './baby.csv';
 import { chosenBabyId } from './chosen-baby.store';
 
 export const babySection: Section = {
@@ -13,6 +14,7 @@ export const babySection: Section = {
     { type: 'Subject', match: { kind: 'baby' } },
     { type: 'BabyEvent', entry: { date: 'at' } }
   ],
+  csv: babyCsv,
   chooseSubject: chosenBabyId.set,
   parts: []
 };

@@ -1,12 +1,8 @@
 import Papa from 'papaparse';
 import type { Logbook } from '@/db/logbook';
 import { DECIMAL_MARK } from '@/lib/format/number.format';
-import { storedPreferences } from '@/lib/storage/preferences.store';
 import { switchablesOf } from '@/sections/layout';
-import type { Registry } from '@/sections/section.types';
-import { CSV_LOGS, type Cell } from './csv-logs.repository';
-
-type LogType = keyof typeof CSV_LOGS;
+import type { Cell, CsvLog, Registry } from '@/sections/section.types';
 
 // Papa's own pattern lets a formula through if it has a second line.
 const FORMULA = /^[=+\-@\t\r]/;
@@ -15,11 +11,7 @@ const FORMULA = /^[=+\-@\t\r]/;
 export const csvLogsOf = (registry: Registry) =>
   registry
     .flatMap(switchablesOf)
-    .flatMap(item =>
-      item.records
-        .filter(({ type }) => type in CSV_LOGS)
-        .map(({ type }) => ({ item, type: type as LogType }))
-    );
+    .flatMap(({ csv, ...item }) => (csv ? { ...item, csv } : []));
 
 /** CSV as spreadsheets expect it. Where decimals take a comma, fields take a semicolon. */
 export function toCsv(rows: Cell[][], decimalMark = DECIMAL_MARK) {
@@ -33,11 +25,5 @@ export function toCsv(rows: Cell[][], decimalMark = DECIMAL_MARK) {
   return `\ufeff${csv}\r\n`;
 }
 
-export const exportCsv = (
-  logbook: Logbook,
-  registry: Registry,
-  type: LogType
-) =>
-  logbook.read(async ({ db }) =>
-    toCsv(await CSV_LOGS[type]({ ...storedPreferences.get(), db, registry }))
-  );
+export const exportCsv = async (logbook: Logbook, log: CsvLog) =>
+  toCsv(await logbook.read(({ db }) => log(db)));

@@ -1,7 +1,7 @@
 import Smile from 'lucide-react-native/icons/smile';
 import { t } from '@/i18n';
 import type { Section } from '@/sections/section.types';
-import { standardTags } from './standard-tags';
+import { moodCsv } from './mood.csv';
 
 export const moodSection: Section = {
   key: 'mood',
@@ -14,6 +14,6 @@ export const moodSection: Section = {
     { type: 'Tag' },
     { type: 'TagGroup' }
   ],
-  builtIns: standardTags,
+  csv: moodCsv,
   parts: []
 };

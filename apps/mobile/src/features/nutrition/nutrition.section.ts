@@ -5,13 +5,15 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import { t } from '@/i18n';
 import type { Part, Section } from '@/sections/section.types';
 import { chosenEaterId } from './chosen-eater.store';
+import { drinksCsv, foodCsv, supplementsCsv } from './nutrition.csv';
 
 export const drinksPart: Part = {
   key: 'drinks',
   route: 'drinks',
   title: () => t('nutrition.drinks.title'),
   icon: GlassWater,
-  records: [{ type: 'DrinkLog', entry: { date: 'at' } }]
+  records: [{ type: 'DrinkLog', entry: { date: 'at' } }],
+  csv: drinksCsv
 };
 
 export const supplementsPart: Part = {
@@ -19,7 +21,8 @@ export const supplementsPart: Part = {
   route: 'supplements',
   title: () => t('nutrition.supplements.title'),
   icon: Pill,
-  records: [{ type: 'SupplementLog', entry: { date: 'at' } }]
+  records: [{ type: 'SupplementLog', entry: { date: 'at' } }],
+  csv: supplementsCsv
 };
 
 export const peoplePart: Part = {
@@ -44,5 +47,6 @@ export const nutritionSection: Section = {
     { type: 'FoodLog', entry: { date: 'date' } },
     { type: 'MealSchedule' }
   ],
+  csv: foodCsv,
   parts: [drinksPart, supplementsPart, peoplePart]
 };

@@ -1,6 +1,7 @@
 import Weight from 'lucide-react-native/icons/weight';
 import { t } from '@/i18n';
 import type { Section } from '@/sections/section.types';
+import { weightCsv } from './weight.csv';
 
 export const weightSection: Section = {
   key: 'weight',
@@ -9,5 +10,6 @@ export const weightSection: Section = {
   icon: Weight,
   placement: 'more',
   records: [{ type: 'WeightLog', entry: { date: 'date' } }],
+  csv: weightCsv,
   parts: []
 };

@@ -4,6 +4,7 @@ import { t } from '@/i18n';
 import type { Section } from '@/sections/section.types';
 import { RestDriver } from './components/rest-driver';
 import { restClock } from './rest.clock';
+import { workoutsCsv } from './workouts.csv';
 
 export const workoutsSection: Section = {
   key: 'workouts',
@@ -19,6 +20,7 @@ export const workoutsSection: Section = {
     },
     { type: 'SetLog' }
   ],
+  csv: workoutsCsv,
   running: [{ clock: restClock, Driver: RestDriver }],
   parts: [],
   pages: [exerciseLibraryPage]

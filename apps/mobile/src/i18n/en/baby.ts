@@ -35,5 +35,12 @@ export const baby = {
   spitups_one: '{{count}} spit-up',
   spitups_other: '{{count}} spit-ups',
   poops_one: '{{count}} poop',
-  poops_other: '{{count}} poops'
+  poops_other: '{{count}} poops',
+  csv: {
+    event: 'Event',
+    amount: 'Amount',
+    minutes: 'Minutes',
+    side: 'Side',
+    count: 'Count'
+  }
 } as const;

@@ -113,5 +113,10 @@ export const mood = {
     sleptBadly: 'Slept badly',
     sore: 'Sore',
     unwell: 'Unwell'
+  },
+  csv: {
+    mood: 'Mood',
+    energy: 'Energy',
+    tags: 'Tags'
   }
 } as const;

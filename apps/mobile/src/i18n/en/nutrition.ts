@@ -118,5 +118,18 @@ export const nutrition = {
     empty: 'Add someone to log their food apart from your own.',
     relation: 'Relation',
     relationExample: 'Such as daughter or father'
+  },
+  csv: {
+    meal: 'Meal',
+    food: 'Food',
+    grams: 'Amount (g)',
+    kcal: 'Calories (kcal)',
+    protein: 'Protein (g)',
+    carb: 'Carbohydrates (g)',
+    fat: 'Fat (g)',
+    drink: 'Drink',
+    amount: 'Amount',
+    supplement: 'Supplement',
+    dose: 'Dose'
   }
 } as const;

@@ -88,5 +88,19 @@ export const workouts = {
     minutesUnit: 'min',
     energy: 'Calories burned',
     kcal: 'kcal'
+  },
+  csv: {
+    start: 'Start',
+    end: 'End',
+    workout: 'Workout',
+    exercise: 'Exercise',
+    set: 'Set',
+    weight: 'Weight',
+    reps: 'Reps',
+    seconds: 'Seconds',
+    done: 'Done',
+    kcal: 'Calories (kcal)',
+    yes: 'yes',
+    no: 'no'
   }
 } as const;

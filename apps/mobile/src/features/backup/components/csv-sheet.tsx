@@ -19,12 +19,12 @@ export function CsvSheet({ onClose }: { onClose: () => void }) {
         <Text tone="soft">{t('backup.csvHint')}</Text>
       </ExportStatus>
       <RowCard>
-        {csvLogsOf(registry).map(({ item, type }) => (
+        {csvLogsOf(registry).map(({ key, icon, title, csv }) => (
           <ListRow
-            key={type}
-            icon={item.icon}
-            title={item.title()}
-            onPress={() => saveCsv(item.key, type)}
+            key={key}
+            icon={icon}
+            title={title()}
+            onPress={() => saveCsv(key, csv)}
           />
         ))}
       </RowCard>

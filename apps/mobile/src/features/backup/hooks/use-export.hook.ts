@@ -6,6 +6,7 @@ import { useLogbook } from '@/db/use-logbook.hook';
 import { t } from '@/i18n';
 import { saveFile } from '@/lib/platform/files';
 import { useRegistry } from '@/sections/hooks/use-sections.hook';
+import type { CsvLog } from '@/sections/section.types';
 import { FORMAT } from '../backup-format';
 import { exportBackup } from '../export-backup';
 import { exportCsv } from '../export-csv';
@@ -40,10 +41,8 @@ export function useExport() {
       save(FORMAT, 'json', write =>
         exportBackup(logbook, registry, write, onProgress)
       ),
-    saveCsv: (key: string, type: Parameters<typeof exportCsv>[2]) =>
-      save(key, 'csv', async write =>
-        write(await exportCsv(logbook, registry, type))
-      )
+    saveCsv: (key: string, log: CsvLog) =>
+      save(key, 'csv', async write => write(await exportCsv(logbook, log)))
   };
 }
 
