@@ -109,7 +109,7 @@ test('acceptance 9: offline, every assistant says so and nothing is sent, signed
   await openWorkout(app);
   await expectBlocked('Estimate calories');
   await app.press('Back');
-  await app.press('New schedule');
+  await app.press('Add schedule');
   await expectBlocked('Suggest exercises');
   await app.tab('More').click();
   await app.press('AI coach');
@@ -129,7 +129,7 @@ base(
     await app.start('/coach');
     await expect(app.text('AI is switched off.')).toBeVisible();
     await app.restart();
-    await app.press('New schedule');
+    await app.press('Add schedule');
     await openAddFood(app);
     await app.tab('More').click();
     await expect(page.getByText(/AI |Suggest/)).toHaveCount(0);
@@ -311,7 +311,7 @@ test('chosen suggestions join a schedule, and only those new to the library are 
   ];
   await startWithAi(app);
   await app.tab('Workouts').click();
-  await app.press('New schedule');
+  await app.press('Add schedule');
   await app.fill({ Name: 'Legs' });
   await app.press('Suggest exercises');
   await app.fill({

@@ -11,7 +11,7 @@ test('an own exercise is added, found without its accents, and edited', async ({
   await expect(
     app.text('Add an exercise that the templates lack.')
   ).toBeVisible();
-  await app.press('New exercise');
+  await app.press('Add exercise');
   await app.press('Save');
   await expect(app.page.getByRole('alert')).toHaveCount(2);
   await app.expectAccessible();
@@ -51,7 +51,7 @@ test('an exercise made in a workout keeps its name in history once deleted', asy
   await app.press('Add exercise');
   await app.expectAccessible();
   await app.fill({ 'Search exercises': 'Sled push' });
-  await app.press('New exercise');
+  await app.press('Add your own');
   await inSheet(app, 'Quads');
   await app.saveSheet();
   await tickSet(app, 'Sled push', 1);

@@ -23,7 +23,7 @@ test('a double tap on Save does not press what lies under it', async ({
   await expect(app.tab('Baby')).toHaveAttribute('aria-selected', 'true');
 
   await app.tab('Workouts').click();
-  await app.press('New schedule');
+  await app.press('Add schedule');
   await app.fill({ Name: 'Push' });
   await addExercise(app, 'Bench press');
   await tapThrough(app, 'Save');

@@ -121,7 +121,7 @@ test('a schedule says what is wrong, and is reordered and edited', async ({
   app
 }) => {
   await start(app);
-  await app.press('New schedule');
+  await app.press('Add schedule');
   await app.press('Save');
   await expect(app.page.getByRole('alert')).toHaveText([
     'This is needed.',
@@ -352,7 +352,7 @@ test('a half-filled schedule and an open set survive hiding and a restart', asyn
 }) => {
   await start(app);
   await logWorkout(app);
-  await app.press('New schedule');
+  await app.press('Add schedule');
   await addExercise(app, 'Deadlift');
   await app.fill({ Name: 'Pu', 'Weight: Deadlift': '14' });
   await hideRestartAndShow(app);

@@ -22,7 +22,7 @@ export async function addExercise(app, name) {
 
 /** From the tab. Targets are by exercise: `{ 'Bench press': { Sets: '3', Weight: '60' } }`. */
 export async function addSchedule(app, name, targets, weekdays = []) {
-  await app.press('New schedule');
+  await app.press('Add schedule');
   await app.fill({ Name: name });
   for (const day of weekdays)
     await app.page.getByRole('checkbox', { name: day }).click();

@@ -20,6 +20,7 @@ export const common = {
   moveUp: 'Move up',
   moveDown: 'Move down',
   move: '{{action}}: {{name}}',
+  remove: 'Remove {{name}}',
   entryDeleted: 'Entry deleted.',
   notSaved: 'Not saved yet. Check the marked field above.',
   draftKept: 'Your unsaved changes were kept.',

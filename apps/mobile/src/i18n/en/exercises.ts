@@ -1,9 +1,10 @@
 export const exercises = {
   title: 'Exercise library',
   search: 'Search exercises',
-  add: 'New exercise',
+  add: 'Add exercise',
+  addOwn: 'Add your own',
+  new: 'New exercise',
   edit: 'Edit exercise',
-  choose: 'Add exercise',
   all: 'All',
   own: 'My own',
   ownOne: 'Your own',

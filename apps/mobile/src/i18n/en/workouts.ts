@@ -20,7 +20,6 @@ export const workouts = {
   exercises_other: '{{count}} exercises',
   fields: { weight: 'Weight', reps: 'Reps', seconds: 'Seconds', sets: 'Sets' },
   labelled: '{{label}}: {{text}}',
-  remove: 'Remove {{name}}',
   removed: '{{name}} removed.',
   set: {
     column: 'Set',
@@ -65,7 +64,8 @@ export const workouts = {
     all: 'Schedules',
     today: 'Planned for today',
     others: 'Other schedules',
-    add: 'New schedule',
+    add: 'Add schedule',
+    new: 'New schedule',
     edit: 'Edit schedule',
     none: 'Plan a workout once, then start it with one tap.',
     weekdays: 'Weekdays',

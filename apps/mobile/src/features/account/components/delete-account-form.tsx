@@ -1,12 +1,11 @@
 import { confirmationSchema } from '@logbook/core/accounts';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import * as z from 'zod';
 import { Button } from '@/components/ui/button';
 import { ErrorLine } from '@/components/ui/field-frame';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { Toggle } from '@/components/ui/toggle';
+import { ToggleField } from '@/components/ui/toggle-row';
 import { useRead } from '@/db/use-logbook.hook';
 import { useCallForm } from '@/features/sharing/hooks/use-call-form.hook';
 import type { Account } from '@/sync/account.store';
@@ -38,12 +37,7 @@ export function DeleteAccountForm({ account }: { account: Account }) {
         autoComplete="current-password"
         {...form.bind('password')}
       />
-      <View className="flex-row items-center gap-3">
-        <Text className="flex-1" aria-hidden>
-          {t('account.deletion.wipe')}
-        </Text>
-        <Toggle label={t('account.deletion.wipe')} {...form.bind('wipe')} />
-      </View>
+      <ToggleField label={t('account.deletion.wipe')} {...form.bind('wipe')} />
       <ErrorLine error={form.failure} />
       <Button
         look="danger"

@@ -1,9 +1,8 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { Group, RowCard } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
-import { Toggle } from '@/components/ui/toggle';
+import { ToggleRow } from '@/components/ui/toggle-row';
 import { usePreferences } from '@/lib/storage/preferences.store';
 import { switchAi } from '../consent';
 
@@ -13,17 +12,12 @@ export function AiSettings() {
   return (
     <Group title={t('ai.assistants')}>
       <RowCard>
-        <ListRow
+        <ToggleRow
           icon={Sparkles}
-          title={t('ai.title')}
+          label={t('ai.title')}
           detail={t('ai.switchHint')}
-          control={
-            <Toggle
-              label={t('ai.title')}
-              value={aiEnabled}
-              onChange={switchAi}
-            />
-          }
+          value={aiEnabled}
+          onChange={switchAi}
         />
       </RowCard>
       <Text variant="small" tone="soft" className="px-1">

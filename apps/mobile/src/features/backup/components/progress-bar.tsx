@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { Meter } from '@/components/ui/meter';
 import { Text } from '@/components/ui/text';
 
 /** As tall as the button whose place it takes. */
@@ -28,9 +29,7 @@ export function ProgressBar({
           {`${percent}%`}
         </Text>
       </View>
-      <View className="h-2 overflow-hidden rounded-sm bg-quiet">
-        <View className="h-2 bg-action" style={{ width: `${percent}%` }} />
-      </View>
+      <Meter share={share} />
     </View>
   );
 }

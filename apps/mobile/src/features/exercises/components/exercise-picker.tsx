@@ -72,7 +72,7 @@ function Choices({ onPick, onClose }: Props) {
       <Button
         look="outlined"
         icon={Plus}
-        label={t('exercises.add')}
+        label={t('exercises.addOwn')}
         onPress={() => setCreating(true)}
       />
     </View>
@@ -83,7 +83,7 @@ function Choices({ onPick, onClose }: Props) {
 export function ExercisePicker({ open, ...props }: Props & { open: boolean }) {
   const { t } = useTranslation();
   return (
-    <Sheet open={open} title={t('exercises.choose')} onClose={props.onClose}>
+    <Sheet open={open} title={t('exercises.add')} onClose={props.onClose}>
       <Choices {...props} />
     </Sheet>
   );

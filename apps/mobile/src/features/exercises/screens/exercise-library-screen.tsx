@@ -120,7 +120,7 @@ export function ExerciseLibraryScreen() {
       <EntrySheet
         control={sheet}
         type="Exercise"
-        title={entry => t(entry ? 'exercises.edit' : 'exercises.add')}
+        title={entry => t(entry ? 'exercises.edit' : 'exercises.new')}
         onDelete={archive}
       >
         {({ entry, ...form }, templateId) => (

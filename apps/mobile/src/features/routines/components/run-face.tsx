@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, RowCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
+import { Meter } from '@/components/ui/meter';
 import { Text } from '@/components/ui/text';
 import type { ClockFace } from '@/features/clocks/clock-face';
 import { showClock } from '@/lib/format/date.format';
-import { classes } from '@/lib/utils/classes.utils';
 import { dotted } from '@/lib/utils/list.utils';
 import { showAmount, showPlace, type Phase, type Plan } from '../run-plan';
 
@@ -39,12 +39,11 @@ function Readout({ face: { secondsLeft, status }, phase }: Props) {
       <Text variant="readout" tone={tone} tabular role="timer">
         {showClock(secondsLeft)}
       </Text>
-      <View className="h-2 w-full max-w-sm overflow-hidden rounded-full bg-quiet">
-        <View
-          className={classes('h-2', isEffort ? 'bg-action' : 'bg-calm')}
-          style={{ width: `${(100 * secondsLeft) / seconds}%` }}
-        />
-      </View>
+      <Meter
+        share={secondsLeft / seconds}
+        tone={isEffort ? 'action' : 'calm'}
+        className="w-full max-w-sm"
+      />
     </>
   );
 }

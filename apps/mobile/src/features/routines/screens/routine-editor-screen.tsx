@@ -3,40 +3,42 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Group } from '@/components/ui/card';
 import { ErrorLine } from '@/components/ui/field-frame';
+import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useLogbook } from '@/db/use-logbook.hook';
 import { ExercisePicker } from '@/features/exercises/components/exercise-picker';
 import { useExercises } from '@/features/exercises/hooks/use-exercises.hook';
+import {
+  EditedRecord,
+  NEW_ID,
+  type EditorProps
+} from '@/features/logs/components/edited-record';
 import { useCloseScreen } from '@/lib/platform/use-close-screen.hook';
 import { moveItem } from '@/lib/utils/list.utils';
-import { Gone } from '@/sections/components/gone';
 import { useDraftForm } from '@/sections/hooks/use-draft-form.hook';
 import { useRememberedOpen } from '@/sections/remembered';
-import { EditorScreen } from '../components/editor-screen';
+import { CuedEditor } from '../components/cued-editor';
 import { StepCard } from '../components/step-card';
 import { routineRules, routineValues, withStep } from '../editor-rules';
-import { useEdited } from '../hooks/use-edited.hook';
 
-export function RoutineEditorScreen() {
+function RoutineEditor({ record }: EditorProps<'Routine'>) {
   const { t } = useTranslation();
   const { write } = useLogbook();
   const exercises = useExercises();
-  const { id, record, isGone } = useEdited('Routine');
   const [picking, setPicking] = useRememberedOpen('routines/picking');
   const form = useDraftForm({
-    key: `routines/draft/${id}`,
-    initial: routineValues(record ?? null),
+    key: `routines/draft/${record?.id ?? NEW_ID}`,
+    initial: routineValues(record),
     rules: routineRules,
     save: fields =>
       write(tx => tx.save('Routine', { id: record?.id, ...fields })),
     onSaved: useCloseScreen()
   });
-  if (isGone) return <Gone />;
-  if (record === undefined || !exercises) return null;
+  if (!exercises) return <Screen />;
   const { value: steps, onChange: setSteps, error } = form.bind('steps');
 
   return (
-    <EditorScreen type="Routine" id={record?.id} form={form}>
+    <CuedEditor type="Routine" id={record?.id} form={form}>
       <Group title={t('routines.steps')}>
         {steps.length === 0 && (
           <Text tone="soft" className="px-1">
@@ -71,6 +73,10 @@ export function RoutineEditorScreen() {
         onPick={exercise => setSteps(withStep(steps, exercise))}
         onClose={() => setPicking(false)}
       />
-    </EditorScreen>
+    </CuedEditor>
   );
 }
+
+export const RoutineEditorScreen = () => (
+  <EditedRecord type="Routine" editor={RoutineEditor} />
+);

@@ -3,12 +3,15 @@ import { View } from 'react-native';
 import { Group } from '@/components/ui/card';
 import { NumberField } from '@/components/ui/text-field';
 import { useLogbook } from '@/db/use-logbook.hook';
+import {
+  EditedRecord,
+  NEW_ID,
+  type EditorProps
+} from '@/features/logs/components/edited-record';
 import { useCloseScreen } from '@/lib/platform/use-close-screen.hook';
-import { Gone } from '@/sections/components/gone';
 import { useDraftForm } from '@/sections/hooks/use-draft-form.hook';
-import { EditorScreen } from '../components/editor-screen';
+import { CuedEditor } from '../components/cued-editor';
 import { intervalRules, timerRules, timerValues } from '../editor-rules';
-import { useEdited } from '../hooks/use-edited.hook';
 import { showTotal } from '../run-plan';
 
 const ROWS = [
@@ -16,24 +19,21 @@ const ROWS = [
   ['prepSec', 'rounds']
 ] as const;
 
-export function TimerEditorScreen() {
+function TimerEditor({ record }: EditorProps<'IntervalTimer'>) {
   const { t } = useTranslation();
   const { write } = useLogbook();
-  const { id, record, isGone } = useEdited('IntervalTimer');
   const form = useDraftForm({
-    key: `routines/timers/draft/${id}`,
-    initial: timerValues(record ?? null),
+    key: `routines/timers/draft/${record?.id ?? NEW_ID}`,
+    initial: timerValues(record),
     rules: timerRules,
     save: fields =>
       write(tx => tx.save('IntervalTimer', { id: record?.id, ...fields })),
     onSaved: useCloseScreen()
   });
-  if (isGone) return <Gone />;
-  if (record === undefined) return null;
   const intervals = intervalRules.safeParse(form.values).data;
 
   return (
-    <EditorScreen type="IntervalTimer" id={record?.id} form={form}>
+    <CuedEditor type="IntervalTimer" id={record?.id} form={form}>
       <Group
         title={t('routines.timers.intervals')}
         aside={intervals && showTotal(intervals)}
@@ -53,6 +53,10 @@ export function TimerEditorScreen() {
           </View>
         ))}
       </Group>
-    </EditorScreen>
+    </CuedEditor>
   );
 }
+
+export const TimerEditorScreen = () => (
+  <EditedRecord type="IntervalTimer" editor={TimerEditor} />
+);

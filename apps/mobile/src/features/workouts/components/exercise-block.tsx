@@ -54,7 +54,7 @@ export function ExerciseBlock({ block, name }: { block: Block; name: string }) {
         <IconButton
           icon={X}
           tone="soft"
-          label={t('workouts.remove', { name })}
+          label={t('common.remove', { name })}
           onPress={() => remove(sets, name)}
         />
       </View>

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import * as z from 'zod';
-import { Text } from '@/components/ui/text';
-import { Toggle } from '@/components/ui/toggle';
+import { ToggleField } from '@/components/ui/toggle-row';
 import { useLogbook } from '@/db/use-logbook.hook';
 import type { EntryForm } from '@/features/logs/components/entry-sheet';
 import { usePreferences } from '@/lib/storage/preferences.store';
@@ -38,10 +36,7 @@ export function PastSetForm({
   return (
     <>
       <EffortFields fields={fieldsOf(entry)} unit={unit} bind={form.bind} />
-      <View className="flex-row items-center justify-between">
-        <Text className="font-medium">{t('workouts.set.done')}</Text>
-        <Toggle label={t('workouts.set.done')} {...form.bind('done')} />
-      </View>
+      <ToggleField label={t('workouts.set.done')} {...form.bind('done')} />
       <SaveBar form={form} />
     </>
   );

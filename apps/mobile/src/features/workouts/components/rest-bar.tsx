@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Meter } from '@/components/ui/meter';
 import { Text } from '@/components/ui/text';
 import { useClock } from '@/features/clocks/hooks/use-clock.hook';
 import { showClock } from '@/lib/format/date.format';
@@ -18,16 +19,17 @@ export function RestBar({ sessionId }: { sessionId: string }) {
   if (face?.plan.sessionId !== sessionId || face.secondsLeft === null)
     return null;
   const isPaused = face.status === 'paused';
-  const share = Math.min(1, face.secondsLeft / REST_SECONDS);
   const control = (label: string, onPress: () => void) => (
     <Button look="outlined" className="px-2.5" {...{ label, onPress }} />
   );
 
   return (
     <Card className="overflow-hidden p-0">
-      <View className="h-1 bg-quiet">
-        <View className="h-1 bg-calm" style={{ width: `${share * 100}%` }} />
-      </View>
+      <Meter
+        share={face.secondsLeft / REST_SECONDS}
+        tone="calm"
+        className="h-1 rounded-none"
+      />
       <View className="flex-row flex-wrap items-center gap-1.5 p-2 pl-3">
         <View accessible role="timer" className="grow">
           <Text variant="caption" tone="soft">

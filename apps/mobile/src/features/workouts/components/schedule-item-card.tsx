@@ -1,19 +1,11 @@
-import X from 'lucide-react-native/icons/x';
-import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { IconButton } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { MoveButtons } from '@/components/ui/move-buttons';
-import { Text } from '@/components/ui/text';
+import { ItemCard, type ItemPlace } from '@/components/ui/item-card';
 import type { ItemDraft } from '../schedule-input';
 import { EffortFields } from './effort-fields';
 
-interface Props extends ComponentProps<typeof MoveButtons> {
+interface Props extends ItemPlace {
   draft: ItemDraft;
   errorOf: (field: string) => string | undefined;
   onChange: (draft: ItemDraft) => void;
-  onRemove: () => void;
 }
 
 /** One exercise of a schedule, with its targets. */
@@ -21,33 +13,13 @@ export function ScheduleItemCard({
   draft,
   errorOf,
   onChange,
-  onRemove,
   ...place
 }: Props) {
-  const { t } = useTranslation();
-  const { name } = place;
-
   return (
-    <Card className="pt-1">
-      <View className="-mr-3 flex-row items-center">
-        <Text
-          variant="strong"
-          role="heading"
-          aria-level={3}
-          className="flex-1 py-2"
-        >
-          {name}
-        </Text>
-        <MoveButtons {...place} />
-        <IconButton
-          icon={X}
-          tone="soft"
-          label={t('workouts.remove', { name })}
-          onPress={onRemove}
-        />
-      </View>
+    <ItemCard {...place}>
+      {' '}
       <EffortFields
-        owner={name}
+        owner={place.name}
         unit={draft.unit}
         fields={
           draft.target.seconds === null
@@ -60,6 +32,6 @@ export function ScheduleItemCard({
           onChange: text => onChange({ ...draft, [field]: text })
         })}
       />
-    </Card>
+    </ItemCard>
   );
 }

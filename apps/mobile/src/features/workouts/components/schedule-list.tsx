@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { Card, Group, RowCard } from '@/components/ui/card';
 import { EmptyHint } from '@/components/ui/empty-hint';
 import { ListRow } from '@/components/ui/list-row';
+import { NEW_ID } from '@/features/logs/components/edited-record';
 import { dotted } from '@/lib/utils/list.utils';
 import { isPlannedOn, showWeekdays } from '../weekdays';
 import type { Schedule } from '../workout.utils';
@@ -31,7 +32,7 @@ export function ScheduleList({ schedules, today, onStart }: Props) {
       look="outlined"
       icon={Plus}
       label={t('workouts.schedule.add')}
-      onPress={() => edit('new')}
+      onPress={() => edit(NEW_ID)}
     />
   );
 

@@ -7,9 +7,8 @@ import { Button } from '@/components/ui/button';
 import { RowCard } from '@/components/ui/card';
 import { EmptyHint } from '@/components/ui/empty-hint';
 import { reportFailure } from '@/components/ui/failure.utils';
-import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
-import { Toggle } from '@/components/ui/toggle';
+import { ToggleRow } from '@/components/ui/toggle-row';
 import { useLogbook } from '@/db/use-logbook.hook';
 import { ExercisePicker } from '@/features/exercises/components/exercise-picker';
 import type { Exercises } from '@/features/exercises/exercise.repository';
@@ -29,19 +28,13 @@ import { blocksOf, nameOf, totalsOf } from '../workout.utils';
 
 function RestSoundRow() {
   const { t } = useTranslation();
-  const label = t('workouts.rest.sound');
   return (
     <RowCard>
-      <ListRow
-        title={label}
+      <ToggleRow
+        label={t('workouts.rest.sound')}
         detail={t('workouts.rest.soundHint')}
-        control={
-          <Toggle
-            label={label}
-            value={useStored(restSound)}
-            onChange={restSound.set}
-          />
-        }
+        value={useStored(restSound)}
+        onChange={restSound.set}
       />
     </RowCard>
   );
@@ -64,7 +57,7 @@ function RunningWorkout({
     <Button
       look={isEmpty ? 'filled' : 'outlined'}
       icon={Plus}
-      label={t('exercises.choose')}
+      label={t('exercises.add')}
       onPress={() => setPicking(true)}
     />
   );

@@ -1,0 +1,45 @@
+import X from 'lucide-react-native/icons/x';
+import type { ComponentProps, PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from './button';
+import { Card } from './card';
+import { MoveButtons } from './move-buttons';
+import { Text } from './text';
+
+export interface ItemPlace extends ComponentProps<typeof MoveButtons> {
+  onRemove: () => void;
+}
+
+/** One item of a list being edited: its name, the buttons that move and remove it, and its fields. */
+export function ItemCard({
+  onRemove,
+  children,
+  ...place
+}: PropsWithChildren<ItemPlace>) {
+  const { t } = useTranslation();
+  const { name } = place;
+
+  return (
+    <Card className="p-3 pt-1">
+      <View className="-mr-3 flex-row items-center">
+        <Text
+          variant="strong"
+          role="heading"
+          aria-level={3}
+          className="min-w-0 flex-1 py-2"
+        >
+          {name}
+        </Text>
+        <MoveButtons {...place} />
+        <IconButton
+          icon={X}
+          tone="soft"
+          label={t('common.remove', { name })}
+          onPress={onRemove}
+        />
+      </View>
+      {children}
+    </Card>
+  );
+}
