@@ -1,18 +1,21 @@
 import {
   BottomSheetBackdrop,
+  BottomSheetFooter,
   BottomSheetModal,
   BottomSheetModalProvider,
   BottomSheetScrollView,
   BottomSheetTextInput,
   useBottomSheetInternal,
-  type BottomSheetBackdropProps
+  type BottomSheetBackdropProps,
+  type BottomSheetFooterProps
 } from '@gorhom/bottom-sheet';
 import { cssInterop } from 'nativewind';
 import {
   useEffectEvent,
   useLayoutEffect,
   useRef,
-  type PropsWithChildren
+  type PropsWithChildren,
+  type ReactNode
 } from 'react';
 import {
   BackHandler,
@@ -49,8 +52,13 @@ const Backdrop = (props: BottomSheetBackdropProps) => (
 export function SheetFrame({
   label,
   onClose,
+  footer,
   children
-}: PropsWithChildren<{ label: string; onClose: () => void }>) {
+}: PropsWithChildren<{
+  label: string;
+  onClose: () => void;
+  footer?: ReactNode;
+}>) {
   const sheet = useRef<BottomSheetModal>(null);
   const isMounted = useRef(false);
   const insets = useSafeAreaInsets();
@@ -81,6 +89,15 @@ export function SheetFrame({
     };
   }, []);
 
+  const pinFooter = (props: BottomSheetFooterProps) => (
+    <BottomSheetFooter
+      {...props}
+      style={{ backgroundColor: palette.surface, paddingBottom: insets.bottom }}
+    >
+      {footer}
+    </BottomSheetFooter>
+  );
+
   return (
     <BottomSheetModal
       ref={sheet}
@@ -91,16 +108,20 @@ export function SheetFrame({
       topInset={insets.top}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
+      footerComponent={footer ? pinFooter : undefined}
       style={{ marginHorizontal: Math.max(0, (width - WIDEST) / 2) }}
       backgroundStyle={{ backgroundColor: palette.surface, borderRadius: 20 }}
       handleIndicatorStyle={{ backgroundColor: palette.outline }}
     >
-      <BottomSheetScrollView {...fieldInView}>
+      <BottomSheetScrollView
+        {...fieldInView}
+        enableFooterMarginAdjustment={!!footer}
+      >
         <View
           aria-modal
           aria-label={label}
           onAccessibilityEscape={onClose}
-          style={{ paddingBottom: insets.bottom }}
+          style={{ paddingBottom: footer ? 0 : insets.bottom }}
         >
           {children}
         </View>

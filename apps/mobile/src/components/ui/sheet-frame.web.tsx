@@ -13,6 +13,7 @@ export const SheetAwareInput: typeof Native.SheetAwareInput = props => (
 export const SheetFrame: typeof Native.SheetFrame = ({
   label,
   onClose,
+  footer,
   children
 }) => (
   <Modal transparent aria-label={label} onRequestClose={onClose}>
@@ -20,6 +21,7 @@ export const SheetFrame: typeof Native.SheetFrame = ({
       <View className="absolute inset-0 bg-veil" onPointerDown={onClose} />
       <View className="max-h-[92%] w-full max-w-2xl rounded-t-xl bg-surface pt-2">
         <ScrollView className="outline-none">{children}</ScrollView>
+        {footer}
       </View>
     </PaletteScope>
   </Modal>

@@ -13,6 +13,8 @@ interface Props extends PropsWithChildren {
   onClose: () => void;
   /** Icon buttons beside the title. */
   actions?: ReactNode;
+  /** Stays in view under content that is taller than the screen. */
+  footer?: ReactNode;
 }
 
 /**
@@ -20,13 +22,28 @@ interface Props extends PropsWithChildren {
  * its state. On a phone it is drawn outside the navigator, so the content uses
  * `router`, not navigation hooks.
  */
-export function Sheet({ open, title, onClose, actions, children }: Props) {
+export function Sheet({
+  open,
+  title,
+  onClose,
+  actions,
+  footer,
+  children
+}: Props) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   if (!open || !isFocused) return null;
 
   return (
-    <SheetFrame label={title} onClose={onClose}>
+    <SheetFrame
+      label={title}
+      onClose={onClose}
+      footer={
+        !!footer && (
+          <View className="border-t border-hairline px-4 py-3">{footer}</View>
+        )
+      }
+    >
       <View className="flex-row items-center pl-4 pr-1">
         <Text
           variant="title"

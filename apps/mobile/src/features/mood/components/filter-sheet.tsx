@@ -67,6 +67,7 @@ export function FilterSheet({ control }: { control: FilterControl }) {
       actions={
         <Button look="bare" label={t('mood.clear')} onPress={control.clear} />
       }
+      footer={<Button label={t('mood.filter.done')} onPress={close} />}
     >
       {SCALES.flatMap(scale =>
         (['min', 'max'] as const).map(end => (
@@ -106,7 +107,6 @@ export function FilterSheet({ control }: { control: FilterControl }) {
           />
         </View>
       </Group>
-      <Button label={t('mood.filter.done')} onPress={close} />
     </Sheet>
   );
 }
