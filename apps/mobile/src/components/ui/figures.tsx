@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { classes } from '@/lib/utils/classes.utils';
 import { Text } from './text';
 
 /** A summary's figures side by side, each over its label. They wrap when text is large. */
@@ -7,10 +8,12 @@ export function Figures({
 }: {
   items: { label: string; value: string }[];
 }) {
+  // Four stand two by two on a phone, since wrapped ones would not line up.
+  const width = items.length > 3 ? 'min-w-[49%] sm:min-w-[24%]' : 'grow';
   return (
-    <View className="flex-row flex-wrap gap-x-4 gap-y-3">
+    <View className="-mr-4 flex-row flex-wrap gap-y-3">
       {items.map(({ label, value }) => (
-        <View key={label} accessible className="grow">
+        <View key={label} accessible className={classes('pr-4', width)}>
           <Text variant="title" tabular>
             {value}
           </Text>
