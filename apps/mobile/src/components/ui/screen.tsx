@@ -21,19 +21,20 @@ interface HeaderProps {
   title: string;
   /** A line above a first screen's title, or below any other's. */
   subtitle?: string;
-  /** Gives the screen a back button and a smaller title. */
-  back?: boolean;
+  /** Gives the screen a back button and a smaller title. A function replaces closing it. */
+  back?: boolean | (() => void);
   /** Buttons at the end of the title's line. */
   actions?: ReactNode;
 }
 
-function BackArrow() {
+function BackArrow({ back }: { back: true | (() => void) }) {
   const { t } = useTranslation();
+  const close = useCloseScreen();
   return (
     <IconButton
       icon={ArrowLeft}
       label={t('common.back')}
-      onPress={useCloseScreen()}
+      onPress={back === true ? close : back}
     />
   );
 }
@@ -47,7 +48,7 @@ function Header({ title, subtitle, back, actions }: HeaderProps) {
         back ? 'py-2 pl-1' : 'pb-3 pl-4 pt-5'
       )}
     >
-      {back && <BackArrow />}
+      {back && <BackArrow back={back} />}
       <View className={classes('flex-1', !back && 'flex-col-reverse')}>
         <Text
           variant={back ? 'title' : 'hero'}

@@ -1,37 +1,18 @@
 import { toShownUnit } from '@logbook/core/units';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import * as z from 'zod';
 import { Card } from '@/components/ui/card';
 import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
-import { useRead } from '@/db/use-logbook.hook';
 import { LineChart } from '@/features/charts/components/line-chart';
 import { showDate, showDay } from '@/lib/format/date.format';
 import { showMeasure } from '@/lib/format/number.format';
 import { usePreferences } from '@/lib/storage/preferences.store';
 import { dotted } from '@/lib/utils/list.utils';
-import { useRemembered } from '@/sections/remembered';
-import { recentWeights } from '../weight.repository';
+import type { WeightTrend } from '../hooks/use-weight-trend.hook';
 import { describeWeights, PERIODS, showChange } from '../weight.utils';
 
-const periodSchema = z.enum(PERIODS).catch('quarter');
-
-/** The chosen period, and the last weight of each of its days. */
-export function useWeightTrend() {
-  const [period, setPeriod] = useRemembered('weight/period', periodSchema);
-  const days = useRead(
-    {
-      key: ['weight-trend', period],
-      topics: ['WeightLog'],
-      keepPrevious: true
-    },
-    db => recentWeights(db, period)
-  );
-  return days && { days, period, setPeriod };
-}
-
-type Props = NonNullable<ReturnType<typeof useWeightTrend>> & { today: string };
+type Props = WeightTrend & { today: string };
 
 /** The latest weight, its change over a period, and that period's chart. */
 export function WeightSummary({ days, period, setPeriod, today }: Props) {

@@ -9,12 +9,14 @@ import { EntrySheet } from '@/features/logs/components/entry-sheet';
 import { LogList } from '@/features/logs/components/log-list';
 import { useEntrySheet } from '@/features/logs/hooks/use-entry-sheet.hook';
 import { usePagedRead } from '@/features/logs/hooks/use-paged-read.hook';
-import { showDay, showFullDay, showMonth } from '@/lib/format/date.format';
+import { showDay, showMonth } from '@/lib/format/date.format';
 import { showMeasure } from '@/lib/format/number.format';
 import { usePreferences } from '@/lib/storage/preferences.store';
 import { useToday } from '@/lib/time/use-now.hook';
+import { useBackToMore } from '@/sections/hooks/use-back-to-more.hook';
 import { WeightForm } from '../components/weight-form';
-import { useWeightTrend, WeightSummary } from '../components/weight-summary';
+import { WeightSummary } from '../components/weight-summary';
+import { useWeightTrend } from '../hooks/use-weight-trend.hook';
 import { listWeights } from '../weight.repository';
 
 export function WeightScreen() {
@@ -30,9 +32,9 @@ export function WeightScreen() {
 
   return (
     <Screen
+      back={useBackToMore()}
       scroll={false}
       title={t('weight.title')}
-      subtitle={showFullDay(today)}
       footer={
         <Button icon={Plus} label={t('weight.add')} onPress={sheet.add} />
       }
