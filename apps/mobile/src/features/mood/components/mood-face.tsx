@@ -1,4 +1,4 @@
-import Annoyed from 'lucide-react-native/icons/annoyed';
+import Angry from 'lucide-react-native/icons/angry';
 import Frown from 'lucide-react-native/icons/frown';
 import Laugh from 'lucide-react-native/icons/laugh';
 import Meh from 'lucide-react-native/icons/meh';
@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { usePalette } from '@/theme/use-palette.hook';
 import { moodColour, scoreName, SCORES, type Score } from '../mood.utils';
 
-const FACES = { 1: Frown, 2: Annoyed, 3: Meh, 4: Smile, 5: Laugh };
+const FACES = { 1: Angry, 2: Frown, 3: Meh, 4: Smile, 5: Laugh };
 
 export const faceOf = (mood: number) => FACES[mood as Score];
 
