@@ -173,7 +173,7 @@ test('a meal schedule is applied once to the chosen day and meal, less a deleted
   await app.press('Add food');
   await app.row(/^Rice/).click();
   await app.press('Add food');
-  await app.press('New food');
+  await app.press('Add to saved foods');
   await app.expectAccessible();
   await app.fill({ Serving: '50', [KCAL]: '100' });
   await app.dialog.getByLabel('Name').fill('Beans');

@@ -47,7 +47,8 @@ export const nutrition = {
   foods: {
     title: 'Saved foods',
     search: 'Search saved foods',
-    add: 'New food',
+    add: 'Add to saved foods',
+    new: 'New food',
     edit: 'Edit food',
     choose: 'Choose a food',
     serving: 'Serving',
@@ -60,6 +61,7 @@ export const nutrition = {
   schedules: {
     title: 'Meal schedules',
     add: 'Add meal schedule',
+    new: 'New meal schedule',
     edit: 'Edit meal schedule',
     empty: 'Name a set of foods, and log them all at once.',
     foods: 'Foods',

@@ -35,7 +35,7 @@ export function FoodPicker({ onPick, onClose }: Props) {
   return (
     <Sheet
       open
-      title={t(`nutrition.foods.${creating ? 'add' : 'choose'}`)}
+      title={t(`nutrition.foods.${creating ? 'new' : 'choose'}`)}
       onClose={onClose}
     >
       {creating ? (

@@ -40,7 +40,7 @@ export function FoodsScreen() {
       <EntrySheet
         control={sheet}
         type="Food"
-        title={entry => t(`nutrition.foods.${entry ? 'edit' : 'add'}`)}
+        title={entry => t(`nutrition.foods.${entry ? 'edit' : 'new'}`)}
         onDelete={({ id }) =>
           deleteWithUndo(
             tx => tx.remove('Food', [id]),

@@ -71,7 +71,7 @@ function MealEditor({
   return (
     <Screen
       back
-      title={t(`nutrition.schedules.${schedule ? 'edit' : 'add'}`)}
+      title={t(`nutrition.schedules.${schedule ? 'edit' : 'new'}`)}
       actions={schedule && <DeleteButton onPress={() => remove(schedule.id)} />}
       footer={<SaveBar pinned form={form} />}
     >
