@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { logbookFile } from '@/db/logbook-file.store';
 import {
   clearStoredUnder,
+  storedUnder,
   storedValue,
   useStored,
   type StoredValue
@@ -45,6 +46,10 @@ const flagSchema = z.boolean().catch(false);
 /** Whether a sheet or picker is open, remembered. */
 export const useRememberedOpen = (key: MemoryKey) =>
   useRemembered(key, flagSchema);
+
+/** The keys of all that is remembered under an owner. */
+export const rememberedUnder = (owner: string) =>
+  storedUnder(`${root()}/${owner}`).map(name => `${owner}/${name}`);
 
 /** Drops what is remembered under an owner or a key, or with none all of this logbook's. */
 export const forgetRemembered = (under?: string) =>

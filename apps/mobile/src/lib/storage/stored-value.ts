@@ -49,6 +49,13 @@ export function storedValue<Value>(
   };
 }
 
+/** The slash-separated paths below one, without their common start. */
+export const storedUnder = (path: string) =>
+  storage
+    .getAllKeys()
+    .filter(key => key.startsWith(`${path}/`))
+    .map(key => key.slice(path.length + 1));
+
 /** Removes the value at a slash-separated path, and all below it. */
 export function clearStoredUnder(path: string) {
   for (const key of storage.getAllKeys()) {

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyHint } from '@/components/ui/empty-hint';
 import { Screen } from '@/components/ui/screen';
 import { useEntrySheet } from '@/features/logs/hooks/use-entry-sheet.hook';
+import { useForgetLeftovers } from '@/features/subjects/hooks/use-forget-leftovers.hook';
 import { showFullDay } from '@/lib/format/date.format';
 import { useToday } from '@/lib/time/use-now.hook';
 import { BabyLog } from '../components/baby-log';
@@ -26,6 +27,7 @@ function NoBabyYet() {
 
 export function BabyScreen() {
   const { babies, baby } = useBabies();
+  useForgetLeftovers('baby');
   if (!babies) return null;
   return baby ? (
     <BabyLog key={baby.id} baby={baby} babies={babies} />

@@ -22,15 +22,18 @@ interface Props<Type extends RecordType> {
   title: (entry: Row<Type> | null, variant: string) => string;
   /** Replaces the usual delete with Undo. */
   onDelete?: (entry: Row<Type>) => void;
+  /** Replaces it with one that asks first, and calls `onKept` if the answer is no. */
+  askToDelete?: (entry: Row<Type>, onKept: () => void) => void;
   children: (form: EntryForm<Type>, variant: string) => ReactNode;
 }
 
 /** The sheet in which one record is added, edited or deleted. */
 export function EntrySheet<Type extends RecordType>({
-  control: { target, draftKey, close },
+  control: { target, draftKey, edit, close },
   type,
   title,
   onDelete,
+  askToDelete,
   children
 }: Props<Type>) {
   const deleteWithUndo = useDeleteWithUndo();
@@ -39,6 +42,7 @@ export function EntrySheet<Type extends RecordType>({
 
   function remove(doomed: Row<Type>, id: string) {
     close();
+    if (askToDelete) return askToDelete(doomed, () => edit(id));
     forgetRemembered(draftKey);
     if (onDelete) onDelete(doomed);
     else deleteWithUndo(tx => tx.remove(type, [id]));

@@ -13,6 +13,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useRead } from '@/db/use-logbook.hook';
+import { useForgetLeftovers } from '@/features/subjects/hooks/use-forget-leftovers.hook';
 import { showFullDay } from '@/lib/format/date.format';
 import { useIsVisible } from '@/sections/hooks/use-sections.hook';
 import { loadDecoder } from '../camera-support';
@@ -82,6 +83,7 @@ export function NutritionScreen() {
   const eaters = useEaters();
   const eater = useEater();
   const showsPeople = useIsVisible(peoplePart);
+  useForgetLeftovers('nutrition');
 
   useEffect(() => {
     loadDecoder();

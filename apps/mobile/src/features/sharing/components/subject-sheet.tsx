@@ -26,5 +26,5 @@ export function SubjectSheet(props: Props) {
   if (id && sharing === undefined) return null;
   if (sharing?.isJoined)
     return subject && <ShareSheet subject={subject} onClose={close} />;
-  return <EntrySheet type="Subject" onDelete={deleteSubject} {...props} />;
+  return <EntrySheet type="Subject" askToDelete={deleteSubject} {...props} />;
 }

@@ -22,7 +22,7 @@ export function useDeleteSubject() {
   const { t } = useTranslation();
   const { db, write } = useLogbook();
 
-  return useOnce(async ({ id, name }: Subject) => {
+  return useOnce(async ({ id, name }: Subject, onKept?: () => void) => {
     const count = sumOf(await logsOfSubject(db, id), ({ ids }) => ids.length);
     const known = await findScope(db, id);
     const confirmed = await askFirst(
@@ -42,5 +42,6 @@ export function useDeleteSubject() {
           }
     );
     if (confirmed) await write(tx => removeSubject(tx, id));
+    else onKept?.();
   });
 }
