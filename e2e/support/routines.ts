@@ -70,3 +70,19 @@ export const listen = (page, { broken = false } = {}) =>
   }, broken);
 
 export const heard = page => page.evaluate(() => window.heard);
+
+export const START = new Date('2027-01-06T09:00:00Z').getTime();
+
+/** Holds the time of day at a second after the start, as if the phone had slept until then. */
+export const at = (app, seconds) =>
+  app.page.clock.setFixedTime(START + seconds * 1000);
+
+/** Stops time, so that `runFor` passes through every second of a run. */
+export const freeze = app => app.page.clock.pauseAt(START + 3_600_000);
+
+export async function expectRun(app, place, phase, left) {
+  await expect(app.heading(phase)).toBeVisible();
+  await expect(app.text(new RegExp(`^${place}$`))).toBeVisible();
+  if (left) await expect(app.page.getByRole('timer')).toHaveText(left);
+}
+

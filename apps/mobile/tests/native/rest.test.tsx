@@ -1,10 +1,11 @@
-import { beforeEach, expect, test } from '@jest/globals';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { beforeEach, describe, expect, test } from '@jest/globals';
+import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { REGISTRY } from '@/providers/registry';
-import { setSwitch } from '@/sections/switching';
+import { moveTab, setSwitch } from '@/sections/switching';
 import { fillPhone, launch, press, settle } from './support/app';
 
+let app;
 let pending;
 
 beforeEach(async () => {
@@ -17,7 +18,7 @@ beforeEach(async () => {
     () => (pending = null)
   );
   await fillPhone();
-  await launch('/workouts');
+  app = await launch('/workouts');
   await press('button', 'Start Legs');
 });
 
@@ -67,4 +68,52 @@ test('a refused permission does not stop the rest', async () => {
   await tick();
   expect(screen.getByText('1:30')).toBeVisible();
   expect(pending).toBeNull();
+});
+
+describe('a tap on the notification', () => {
+  let tap;
+  let workoutPath;
+
+  beforeEach(async () => {
+    await tick();
+    tap = { notification: { request: pending } };
+    workoutPath = app.getPathname();
+    await press('button', 'Back');
+  });
+
+  async function launchByTap() {
+    Notifications.getLastNotificationResponse.mockReturnValueOnce(tap);
+    app = await launch();
+  }
+
+  test('opens the workout each time', async () => {
+    const [onTap] =
+      Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+    for (const tab of ['Mood', 'More']) {
+      await press('tab', tab);
+      act(() => onTap(tap));
+      await settle();
+      expect(app.getPathname()).toBe(workoutPath);
+    }
+  });
+
+  test.each([0, 3])('after a kill opens the workout, with Workouts as tab %i', async to => {
+    await cleanupAsync();
+    moveTab(REGISTRY, 0, to);
+    await launchByTap();
+    expect(app.getPathname()).toBe(workoutPath);
+    expect(screen.getByRole('checkbox', { checked: true })).toBeVisible();
+    await press('button', 'Back');
+    expect(app.getPathname()).toBe('/workouts');
+  });
+
+  test('offers to switch on a hidden Workouts, and continues', async () => {
+    await cleanupAsync();
+    setSwitch(REGISTRY, 'workouts', false);
+    await launchByTap();
+    expect(screen.getByText('Workouts is switched off')).toBeVisible();
+    await press('button', 'Switch on');
+    expect(app.getPathname()).toBe(workoutPath);
+    expect(screen.getByRole('button', { name: 'Finish' })).toBeVisible();
+  });
 });

@@ -24,8 +24,8 @@ async function isAllowed() {
   return (await permission).granted;
 }
 
-/** With no notification handler set, it shows only while the app is in the background. */
-export const scheduleRestEnd = (endsAt: number, sound: boolean) =>
+/** With no notification handler set, it shows only in the background. A tap opens `path`. */
+export const scheduleRestEnd = (endsAt: number, sound: boolean, path: string) =>
   inTurn(async () => {
     // On Android the channel decides the sound, and the prompt needs one to exist.
     const channelId = sound ? 'rest' : 'rest-quiet';
@@ -41,7 +41,8 @@ export const scheduleRestEnd = (endsAt: number, sound: boolean) =>
       content: {
         title: t('workouts.rest.over'),
         body: t('workouts.rest.next'),
-        sound
+        sound,
+ data: { path }
       },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
@@ -57,11 +58,3 @@ export const cancelRestEnd = () =>
     await Notifications.cancelScheduledNotificationAsync(ID);
     await Notifications.dismissNotificationAsync(ID);
   });
-
-/** Calls `open` when it is tapped. Returns a function that stops listening. */
-export function onRestEndTapped(open: () => void) {
-  const listening = Notifications.addNotificationResponseReceivedListener(
-    ({ notification }) => notification.request.identifier === ID && open()
-  );
-  return () => listening.remove();
-}

@@ -18,6 +18,8 @@ export const USUAL_SECONDS = 30;
 // Longer than any pause within one workout.
 const ABANDONED_AFTER_MS = 4 * 3600_000;
 
+export const sessionPath = (id: string) => `/workouts/session/${id}` as const;
+
 export const nameOf = ({ name }: Pick<Session, 'name'>) =>
   name ?? t('workouts.workout');
 

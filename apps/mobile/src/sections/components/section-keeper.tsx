@@ -4,6 +4,7 @@ import { reportFailure } from '@/components/ui/failure.utils';
 import { notify } from '@/components/ui/snackbar.store';
 import { useLogbook } from '@/db/use-logbook.hook';
 import { t } from '@/i18n';
+import { followNotificationTaps } from '@/lib/platform/notification-taps';
 import { useSections } from '../hooks/use-sections.hook';
 import { isVisible, switchablesOf } from '../layout';
 import { storedLayout } from '../layout.store';
@@ -40,6 +41,12 @@ export function SectionKeeper() {
     () => rememberPlace(registry, layout, path),
     [registry, layout, path]
   );
+
+  // The route `/` passes on to the first tab, which would undo an earlier tap.
+  const hasOpened = path !== '/';
+  useEffect(() => {
+    if (hasOpened) return followNotificationTaps();
+  }, [hasOpened]);
 
   return registry
     .flatMap(switchablesOf)

@@ -1,24 +1,19 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { Clock } from '@/sections/clock';
 import { faceOf } from '../clock-face';
 import { cueFor, type CueScript } from '../cues';
 import { giveCue, silence } from '../speaker';
 import { watchClock } from '../watch-clock';
-
-function StayAwake() {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
-}
+import { StayAwake } from './stay-awake';
 
 interface Props<Plan> {
   clock: Clock<Plan>;
   scriptOf: (plan: Plan) => CueScript;
 }
 
-/** Gives a clock's cues and keeps the screen on while it runs. Unmounted, it is silent at once. */
+/** Gives a clock's cues and keeps the screen on while it counts down. Unmounted, it is silent at once. */
 export function CueDriver<Plan>({ clock, scriptOf }: Props<Plan>) {
-  const [isRunning, setIsRunning] = useState(false);
+  const [isCounting, setIsCounting] = useState(false);
   const readScript = useEffectEvent((plan: Plan) => scriptOf(plan));
 
   useEffect(() => {
@@ -30,7 +25,7 @@ export function CueDriver<Plan>({ clock, scriptOf }: Props<Plan>) {
         if (cue) void giveCue(cue, script);
       } else if (before?.status === 'running') silence();
       before = face;
-      setIsRunning(face?.status === 'running');
+      setIsCounting(!!face?.changesInMs);
     });
     return () => {
       stopWatching();
@@ -38,5 +33,5 @@ export function CueDriver<Plan>({ clock, scriptOf }: Props<Plan>) {
     };
   }, [clock]);
 
-  return isRunning ? <StayAwake /> : null;
+  return isCounting ? <StayAwake /> : null;
 }

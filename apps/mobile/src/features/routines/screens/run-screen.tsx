@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { EmptyHint } from '@/components/ui/empty-hint';
 import { Screen } from '@/components/ui/screen';
+import { StayAwake } from '@/features/clocks/components/stay-awake';
 import { useClock } from '@/features/clocks/hooks/use-clock.hook';
 import { Gone } from '@/sections/components/gone';
 import { RunControls } from '../components/run-controls';
@@ -19,6 +21,7 @@ import {
 function RunScreen({ player }: { player: Player }) {
   const { t } = useTranslation();
   const face = useClock(player.clock);
+  const isFocused = useIsFocused();
   if (!face) return <Gone />;
   const { plan } = face;
   const phase = plan.phases[face.phase];
@@ -55,6 +58,9 @@ function RunScreen({ player }: { player: Player }) {
     );
   }
 
+  // A step in reps may wait for days, so it keeps the screen on only while in view.
+  const waitsInView = isFocused && face.status === 'running' && phase.seconds === null;
+
   return (
     <Screen
       back
@@ -70,6 +76,7 @@ function RunScreen({ player }: { player: Player }) {
       }
       footer={<RunControls player={player} face={face} />}
     >
+      {waitsInView && <StayAwake />}
       <RunFace face={face} phase={phase} />
     </Screen>
   );

@@ -1,13 +1,12 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { CueDriver } from '@/features/clocks/components/cue-driver';
 import { useStored } from '@/lib/storage/stored-value';
 import {
   cancelRestEnd,
-  onRestEndTapped,
   scheduleRestEnd
 } from '../rest-notification';
 import { REST_SECONDS, restClock, restSound } from '../rest.clock';
+import { sessionPath } from '../workout.utils';
 
 /** Marks the end of a rest: by a cue in the app, and by a notification outside it. */
 export function RestDriver() {
@@ -20,17 +19,10 @@ export function RestDriver() {
       : null;
 
   useEffect(() => {
-    if (endsAt === null) return;
-    if (endsAt > Date.now()) scheduleRestEnd(endsAt, sound);
-    return cancelRestEnd;
-  }, [endsAt, sound]);
-
-  useEffect(() => {
-    if (!sessionId) return;
-    return onRestEndTapped(() =>
-      router.navigate(`/workouts/session/${sessionId}`, { withAnchor: true })
-    );
-  }, [sessionId]);
+    if (!sessionId || endsAt === null) return;
+ if (endsAt > Date.now()) scheduleRestEnd(endsAt, sound, sessionPath(sessionId));
+ return cancelRestEnd;
+ }, [sessionId, endsAt, sound]);
 
   return (
     <CueDriver clock={restClock} scriptOf={() => ({ sound, voice: false })} />

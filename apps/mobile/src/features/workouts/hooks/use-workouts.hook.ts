@@ -9,7 +9,7 @@ import {
   previousSets,
   readOverview
 } from '../workout.repository';
-import type { Schedule } from '../workout.utils';
+import { sessionPath, type Schedule } from '../workout.utils';
 
 const topics = ['Session', 'SetLog'];
 
@@ -35,7 +35,7 @@ export const useOverview = (today: string) =>
   );
 
 export const openSession = (id: string) =>
-  router.navigate(`/workouts/session/${id}`);
+  router.navigate(sessionPath(id));
 
 export function useStartWorkout() {
   const { write } = useLogbook();
