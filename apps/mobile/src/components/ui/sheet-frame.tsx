@@ -1,19 +1,18 @@
 import {
   BottomSheetBackdrop,
-  BottomSheetFooter,
   BottomSheetModal,
   BottomSheetModalProvider,
   BottomSheetScrollView,
   BottomSheetTextInput,
   useBottomSheetInternal,
-  type BottomSheetBackdropProps,
-  type BottomSheetFooterProps
+  type BottomSheetBackdropProps
 } from '@gorhom/bottom-sheet';
 import { cssInterop } from 'nativewind';
 import {
   useEffectEvent,
   useLayoutEffect,
   useRef,
+  useState,
   type PropsWithChildren,
   type ReactNode
 } from 'react';
@@ -48,17 +47,14 @@ const Backdrop = (props: BottomSheetBackdropProps) => (
   <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
 );
 
-/** Slides up when mounted, and calls `onClose` when the user sends it away. */
-export function SheetFrame({
-  label,
-  onClose,
-  footer,
-  children
-}: PropsWithChildren<{
+interface Props extends PropsWithChildren {
   label: string;
   onClose: () => void;
-  footer?: ReactNode;
-}>) {
+  footer: ReactNode;
+}
+
+/** Slides up when mounted, and calls `onClose` when the user sends it away. */
+export function SheetFrame({ label, onClose, footer, children }: Props) {
   const sheet = useRef<BottomSheetModal>(null);
   const isMounted = useRef(false);
   const insets = useSafeAreaInsets();
@@ -66,6 +62,7 @@ export function SheetFrame({
   const palette = usePalette();
   const close = useEffectEvent(onClose);
   const fieldInView = useFieldInView();
+  const [footerHeight, setFooterHeight] = useState(0);
 
   useLayoutEffect(() => {
     const modal = sheet.current;
@@ -89,15 +86,6 @@ export function SheetFrame({
     };
   }, []);
 
-  const pinFooter = (props: BottomSheetFooterProps) => (
-    <BottomSheetFooter
-      {...props}
-      style={{ backgroundColor: palette.surface, paddingBottom: insets.bottom }}
-    >
-      {footer}
-    </BottomSheetFooter>
-  );
-
   return (
     <BottomSheetModal
       ref={sheet}
@@ -108,24 +96,35 @@ export function SheetFrame({
       topInset={insets.top}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
-      footerComponent={footer ? pinFooter : undefined}
       style={{ marginHorizontal: Math.max(0, (width - WIDEST) / 2) }}
       backgroundStyle={{ backgroundColor: palette.surface, borderRadius: 20 }}
       handleIndicatorStyle={{ backgroundColor: palette.outline }}
     >
-      <BottomSheetScrollView
-        {...fieldInView}
-        enableFooterMarginAdjustment={!!footer}
+      <View
+        aria-modal
+        aria-label={label}
+        onAccessibilityEscape={onClose}
+        className="flex-1"
       >
-        <View
-          aria-modal
-          aria-label={label}
-          onAccessibilityEscape={onClose}
-          style={{ paddingBottom: footer ? 0 : insets.bottom }}
-        >
-          {children}
-        </View>
-      </BottomSheetScrollView>
+        <BottomSheetScrollView {...fieldInView}>
+          {/* The sheet is as tall as what scrolls, so that leaves room for the footer. */}
+          <View
+            style={{ paddingBottom: footer ? footerHeight : insets.bottom }}
+          >
+            {children}
+          </View>
+        </BottomSheetScrollView>
+        {!!footer && (
+          // The library's own footer is a component type, which a new render would remount.
+          <View
+            className="absolute inset-x-0 bottom-0 bg-surface"
+            style={{ paddingBottom: insets.bottom }}
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        )}
+      </View>
     </BottomSheetModal>
   );
 }

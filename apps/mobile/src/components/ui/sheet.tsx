@@ -40,7 +40,9 @@ export function Sheet({
       onClose={onClose}
       footer={
         !!footer && (
-          <View className="border-t border-hairline px-4 py-3">{footer}</View>
+          <View className="gap-2 border-t border-hairline px-4 py-3">
+            {footer}
+          </View>
         )
       }
     >
