@@ -40,6 +40,18 @@ test('two quick taps on one button both count', async ({ app }) => {
   await expect(app.text('2:00')).toBeVisible();
 });
 
+test('the browser’s Back takes a question away with its screen', async ({
+  app
+}) => {
+  await app.start('/workouts');
+  await startWith(app);
+  await app.press('Discard workout');
+  await expect(app.dialog).toBeVisible();
+  await app.page.goBack();
+  await expect(app.dialog).toBeHidden();
+  await expect(app.button('Resume workout')).toBeVisible();
+});
+
 test('a long name leaves a sheet’s Close in view', async ({ app }) => {
   await app.page.setViewportSize({ width: 320, height: 640 });
   await app.start('/baby');

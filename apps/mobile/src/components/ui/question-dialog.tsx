@@ -1,14 +1,19 @@
+import { usePathname } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 import { PaletteScope } from '@/theme/palette-scope';
 import { Button } from './button';
 import { Card } from './card';
-import { useQuestion } from './question.store';
+import { dropQuestion, useQuestion } from './question.store';
 import { Text } from './text';
 
 export function QuestionDialog() {
   const { t } = useTranslation();
   const { open } = useQuestion();
+  // A question must not outlive its screen, which a link or the browser's Back can take away.
+  const path = usePathname();
+  useEffect(() => dropQuestion, [path]);
   if (!open) return null;
   const { title, message, action, destructive = true, answer } = open;
 

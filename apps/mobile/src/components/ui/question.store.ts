@@ -13,10 +13,13 @@ export const useQuestion = create<{
   open: (Question & { answer: (yes: boolean) => void }) | null;
 }>(() => ({ open: null }));
 
+/** Answers an open question with no. */
+export const dropQuestion = () => useQuestion.getState().open?.answer(false);
+
 /** Asks before something that cannot be undone. Resolves to whether to go ahead. */
 export const askFirst = (question: Question) =>
   new Promise<boolean>(resolve => {
-    useQuestion.getState().open?.answer(false);
+    dropQuestion();
     const answer = (yes: boolean) => {
       useQuestion.setState({ open: null });
       resolve(yes);
