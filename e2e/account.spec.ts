@@ -24,6 +24,13 @@ async function expectFeeds(app, count) {
   else await expect(app.button('Add baby')).toBeVisible();
 }
 
+async function changeAccount(app, email, button) {
+  await app.openSettings('Account');
+  await app.fill({ 'E-mail': email, Password: PASSWORD });
+  await app.press(button);
+  await expect(app.snackbar).toContainText(`logbook of ${email}`);
+}
+
 test('acceptance 11: logs made while signed out appear on a second device', async ({
   app,
   newDevice
@@ -99,28 +106,56 @@ test('only the API’s own 401 signs out, and an unsent entry is then uploaded o
 test('another account sees nothing of the first, whose logbook and layout return', async ({
   app
 }) => {
-  async function changeAccount(email, button) {
-    await app.openSettings('Account');
-    await app.fill({ 'E-mail': email, Password: PASSWORD });
-    await app.press(button);
-    await expect(app.snackbar).toContainText(`logbook of ${email}`);
-  }
   await startWithFeed(app);
   const first = await signUp(app, 'a');
   await signOut(app);
   const second = newAddress('b');
-  await changeAccount(second, 'Create account');
+  await changeAccount(app, second, 'Create account');
   await expectFeeds(app, 0);
   await app.setSwitches({ Mood: false });
   await signOut(app);
   await expect(app.tab('Mood')).toBeHidden();
 
-  await changeAccount(first, 'Sign in');
+  await changeAccount(app, first, 'Sign in');
   await expect(app.tab('Mood')).toBeVisible();
   await expectFeeds(app, 1);
   await signOut(app);
-  await changeAccount(second, 'Sign in');
+  await changeAccount(app, second, 'Sign in');
   await expect(app.tab('Mood')).toBeHidden();
+});
+
+test('a deleted account’s kept logbook stays within reach when others sign in', async ({
+  app
+}) => {
+  await app.start();
+  const known = await signUp(app, 'a');
+  await signOut(app);
+  await changeAccount(app, newAddress('b'), 'Create account');
+  await app.tab('Baby').click();
+  await addBaby(app, 'Ada');
+  await addBottle(app, '120');
+  await app.openSettings('Account');
+  await app.press('Delete account');
+  await app.fill({ Password: PASSWORD });
+  await app.press('Delete for good');
+  await expect(app.snackbar).toContainText('still on this device');
+  await app.leaveSettings();
+
+  await changeAccount(app, known, 'Sign in');
+  await expect(app.snackbar).toContainText('kept in Settings');
+  await expectFeeds(app, 0);
+  // A new account takes over only a logbook that is in view.
+  await signOut(app);
+  await changeAccount(app, newAddress('c'), 'Create account');
+  await expectFeeds(app, 0);
+
+  await app.openSettings('Logbook without an account');
+  await app.press('Open');
+  await expect(app.snackbar).toContainText('logbook without an account');
+  await expectFeeds(app, 1);
+  await app.openSettings();
+  await expect(app.text('Not signed in')).toBeVisible();
+  await expect(app.row('Logbook without an account')).toBeHidden();
 });
 
 test('Baby stays first through signing out and in', async ({ app }) => {

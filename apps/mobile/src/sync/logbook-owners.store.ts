@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import * as z from 'zod';
 import { logbookFile } from '@/db/logbook-file.store';
-import { storedValue } from '@/lib/storage/stored-value';
+import { storedValue, useStored } from '@/lib/storage/stored-value';
 import { accountSchema, type Account } from './account.store';
 
 /** The account of each database file on this device. A file without one is a signed-out logbook. */
@@ -13,7 +13,21 @@ export const logbookOwners = storedValue(
 export const setOwner = (file: string, account: Account | null) =>
   logbookOwners.set({ ...logbookOwners.get(), [file]: account });
 
-/** The account's own file, else a signed-out one to claim, else a new one. */
+/** Stops listing a file that is no account's. */
+export function forgetIfUnowned(file: string) {
+  const { [file]: owner, ...others } = logbookOwners.get();
+  if (!owner) logbookOwners.set(others);
+}
+
+/** Signed-out logbooks that another has taken the place of. No sign-in leads back to them. */
+export function useSetAsideFiles() {
+  const open = useStored(logbookFile);
+  return Object.entries(useStored(logbookOwners)).flatMap(([file, owner]) =>
+    owner || file === open ? [] : file
+  );
+}
+
+/** The account's own file, else the signed-out one in view, else a new one. */
 export function fileFor({ id, email, server }: Account) {
   const files = Object.entries({
     [logbookFile.get()]: null,
@@ -25,7 +39,7 @@ export function fileFor({ id, email, server }: Account) {
     files.find(
       ([, owner]) => owner?.email === email && owner.server === server
     ) ??
-    files.find(([, owner]) => !owner) ??
+    files.find(([name, owner]) => !owner && name === logbookFile.get()) ??
     [];
   // Short, since the browser's storage limits the length of a name.
   return file ?? `logbook-${randomUUID().slice(0, 8)}`;

@@ -12,8 +12,19 @@ export const account = {
   signUp: 'Create account',
   signOut: 'Sign out',
   signOutHint: 'Your entries stay on this device.',
-  ownLogbook:
-    'This is the logbook of {{email}}. The other one is kept for its own account.',
+  ownLogbook: 'This is the logbook of {{email}}.',
+  otherKept: 'The other one is kept for its own account.',
+  setAside: {
+    title: 'Logbook without an account',
+    hint: 'Kept on this device',
+    kept: 'The one without an account is kept in Settings.',
+    askTitle: 'Open the logbook without an account?',
+    ask: 'The one in view stays on this device too.',
+    askSignedIn:
+      'This signs you out. Your account’s logbook returns when you sign in again.',
+    open: 'Open',
+    opened: 'This is the logbook without an account.'
+  },
   signedOutByServer:
     'You were signed out. Your entries are kept: sign in again to back them up.',
   forgotten: 'Forgot your password? Whoever runs the server can reset it.',

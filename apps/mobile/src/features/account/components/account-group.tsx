@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,9 @@ import { Group, RowCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { useRead } from '@/db/use-logbook.hook';
 import { useAccount } from '@/sync/account.store';
+import { useSetAsideFiles } from '@/sync/logbook-owners.store';
 import { countNotSynced, NOT_SYNCED_TOPIC } from '@/sync/not-synced.repository';
+import { useOpenSetAside } from '../hooks/use-account-actions.hook';
 import { useSyncStatus } from '../hooks/use-sync-status.hook';
 
 function SignedInRow({ open }: { open: () => void }) {
@@ -22,7 +25,7 @@ function SignedInRow({ open }: { open: () => void }) {
   );
 }
 
-/** Settings' rows for the account, the state of its backup, and what that left out. */
+/** Settings' rows for the account, the state of its backup, what that left out, and logbooks set aside. */
 export function AccountGroup() {
   const { t } = useTranslation();
   const account = useAccount();
@@ -30,6 +33,8 @@ export function AccountGroup() {
     { key: ['not-synced-count'], topics: [NOT_SYNCED_TOPIC] },
     countNotSynced
   );
+  const setAside = useSetAsideFiles();
+  const openSetAside = useOpenSetAside();
   const open = () => router.navigate('/settings/account');
 
   return (
@@ -53,6 +58,15 @@ export function AccountGroup() {
             onPress={() => router.navigate('/settings/not-synced')}
           />
         )}
+        {setAside.map(file => (
+          <ListRow
+            key={file}
+            icon={BookOpen}
+            title={t('account.setAside.title')}
+            detail={t('account.setAside.hint')}
+            onPress={() => openSetAside(file)}
+          />
+        ))}
       </RowCard>
     </Group>
   );

@@ -1,28 +1,50 @@
 import type { Credentials } from '@logbook/core/accounts';
 import { useTranslation } from 'react-i18next';
+import { askFirst } from '@/components/ui/question.store';
 import { notify } from '@/components/ui/snackbar.store';
+import { useOnce } from '@/components/ui/use-once.hook';
 import { logbookFile } from '@/db/logbook-file.store';
 import { useLogbook } from '@/db/use-logbook.hook';
 import { eraseEverything } from '@/features/backup/erase';
+import { isEmpty } from '@/features/backup/holdings.repository';
 import { useRegistry } from '@/sections/hooks/use-sections.hook';
 import {
   apiOf,
   dropSignIn,
   keepSignIn,
+  signedInAccount,
+  signOut,
   type Account
 } from '@/sync/account.store';
 import { createApi } from '@/sync/api/api';
 import { request } from '@/sync/api/request';
 import { releaseLogbook } from '@/sync/keeper.repository';
 import { reconcileLayout, unstampLayout } from '@/sync/layout-sync';
-import { fileFor, setOwner } from '@/sync/logbook-owners.store';
+import {
+  fileFor,
+  forgetIfUnowned,
+  logbookOwners,
+  setOwner
+} from '@/sync/logbook-owners.store';
 import { syncNow } from '@/sync/sync.store';
 import { layoutPortOf } from '../layout-port';
 
-export function useSignIn() {
-  const { t } = useTranslation();
+/** Readies the open logbook to make way for another. */
+function usePutAway() {
   const logbook = useLogbook();
   const layout = layoutPortOf(useRegistry());
+
+  return async () => {
+    // The layout belongs to the logbook that is being put away.
+    await reconcileLayout(logbook, layout);
+    unstampLayout(layout);
+    if (await isEmpty(logbook.db)) forgetIfUnowned(logbookFile.get());
+  };
+}
+
+export function useSignIn() {
+  const { t } = useTranslation();
+  const putAway = usePutAway();
 
   return async (
     how: 'login' | 'signup',
@@ -33,18 +55,42 @@ export function useSignIn() {
     );
     const account = { ...signedIn.user, server };
     const file = fileFor(account);
-    const isAnother = file !== logbookFile.get();
-    if (isAnother) {
-      // The layout belongs to the logbook that is being put away.
-      await reconcileLayout(logbook, layout);
-      unstampLayout(layout);
-    }
+    const before = logbookFile.get();
+    if (file !== before) await putAway();
     // In this order, no account is ever signed in over another's logbook.
     setOwner(file, account);
     logbookFile.set(file);
     await keepSignIn(server, signedIn);
-    if (isAnother) notify(t('account.ownLogbook', { email: account.email }));
+    if (file === before) return;
+    const other = logbookOwners.get()[before];
+    const sentences = [
+      t('account.ownLogbook', { email: account.email }),
+      other !== undefined &&
+        t(other ? 'account.otherKept' : 'account.setAside.kept')
+    ];
+    notify(sentences.filter(Boolean).join(' '));
   };
+}
+
+/** Opens a signed-out logbook that was set aside. Whoever is signed in signs out first. */
+export function useOpenSetAside() {
+  const { t } = useTranslation();
+  const putAway = usePutAway();
+
+  return useOnce(async (file: string) => {
+    const account = signedInAccount.get();
+    const goesAhead = await askFirst({
+      title: t('account.setAside.askTitle'),
+      message: t(`account.setAside.${account ? 'askSignedIn' : 'ask'}`),
+      action: t('account.setAside.open'),
+      destructive: false
+    });
+    if (!goesAhead) return;
+    if (account) await signOut(account);
+    await putAway();
+    logbookFile.set(file);
+    notify(t('account.setAside.opened'));
+  });
 }
 
 export function useDeleteAccount(account: Account) {
