@@ -53,6 +53,22 @@ test.describe('with the camera allowed', () => {
     });
   }
 
+  test('a decoder that could not be fetched logs no error, and loads on the next try', async ({
+    app,
+    page
+  }) => {
+    await filmBarcode(VIDEO, OATS, 'EAN13');
+    await page.route(/zxing_reader/, route =>
+      route.abort('internetdisconnected')
+    );
+    await app.start('/nutrition');
+    await openScanner(app);
+    await expect(app.button('Try again')).toBeVisible();
+    await page.unroute(/zxing_reader/);
+    await app.press('Try again');
+    await expect(app.field('Name')).toHaveValue('Example rolled oats');
+  });
+
   test('acceptance 5: offline, a scanned code is not found, and the form keeps it', async ({
     app,
     page,

@@ -1,6 +1,6 @@
 import { openSettings } from 'expo-linking';
 
 /** A phone decodes barcodes by itself. */
-export const loadDecoder = (): void => {};
+export const loadDecoder = async () => true;
 
 export const openCameraSettings = (): void => void openSettings();

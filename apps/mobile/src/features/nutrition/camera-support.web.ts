@@ -9,15 +9,23 @@ const { uri } = Asset.fromModule(
   require('zxing-wasm/reader/zxing_reader.wasm')
 );
 
-// Left to itself, the camera would fetch its decoder from a CDN.
-const overrides = { locateFile: () => uri };
+const overrides = {
+  // Left to itself, the camera would fetch its decoder from a CDN.
+  locateFile: () => uri,
+  // Being offline is no fault: the load also rejects, and the scan screen says so.
+  printErr: () => {}
+};
 
-/** Loads the decoder ahead of a scan, so that scanning still works once the network has gone. */
+/** Resolves to whether the decoder is there. Once it is, scanning works offline too. */
 export const loadDecoder: typeof Native.loadDecoder = () =>
-  void prepareZXingModule({ overrides, fireImmediately: true }).catch(() => {
-    purgeZXingModule();
-    prepareZXingModule({ overrides });
-  });
+  prepareZXingModule({ overrides, fireImmediately: true }).then(
+    () => true,
+    () => {
+      // The library would remember the failure.
+      purgeZXingModule();
+      return false;
+    }
+  );
 
 /** A page cannot open the browser's settings, only say where they are. */
 export const openCameraSettings: typeof Native.openCameraSettings = () =>

@@ -93,7 +93,7 @@ export const nutrition = {
     settings: 'Open settings',
     browserSettings:
       'Allow the camera in this site’s settings, beside the address bar.',
-    unavailable: 'The camera could not be started.'
+    unavailable: 'The scanner could not be started.'
   },
   drinks: {
     title: 'Drinks',

@@ -21,10 +21,18 @@ const FOOD_CODES: BarcodeSettings = {
 export function Viewfinder({ onScan }: { onScan: (code: string) => void }) {
   const { t } = useTranslation();
   const [permission, ask, check] = useCameraPermissions({ request: true });
-  const [failed, setFailed] = useState(false);
+  const [scanner, setScanner] = useState<'loading' | 'ready' | 'failed'>(
+    'loading'
+  );
 
   useEffect(() => {
-    loadDecoder();
+    if (scanner === 'loading')
+      void loadDecoder().then(loaded =>
+        setScanner(loaded ? 'ready' : 'failed')
+      );
+  }, [scanner]);
+
+  useEffect(() => {
     // Back from the system's settings, the answer may have changed.
     const waking = AppState.addEventListener('change', state => {
       if (state === 'active') void check();
@@ -49,10 +57,13 @@ export function Viewfinder({ onScan }: { onScan: (code: string) => void }) {
       </EmptyHint>
     );
   }
-  if (failed) {
+  if (scanner === 'failed') {
     return (
       <EmptyHint icon={CameraOff} hint={t('nutrition.scan.unavailable')}>
-        <Button label={t('common.retry')} onPress={() => setFailed(false)} />
+        <Button
+          label={t('common.retry')}
+          onPress={() => setScanner('loading')}
+        />
       </EmptyHint>
     );
   }
@@ -60,13 +71,15 @@ export function Viewfinder({ onScan }: { onScan: (code: string) => void }) {
   return (
     <View className="grow gap-3">
       <View className="min-h-40 grow items-center justify-center overflow-hidden rounded-lg bg-veil">
-        <CameraView
-          style={StyleSheet.absoluteFill}
-          facing="back"
-          barcodeScannerSettings={FOOD_CODES}
-          onBarcodeScanned={({ data }) => onScan(data)}
-          onMountError={() => setFailed(true)}
-        />
+        {scanner === 'ready' && (
+          <CameraView
+            style={StyleSheet.absoluteFill}
+            facing="back"
+            barcodeScannerSettings={FOOD_CODES}
+            onBarcodeScanned={({ data }) => onScan(data)}
+            onMountError={() => setScanner('failed')}
+          />
+        )}
         <View className="h-28 w-3/4 rounded-lg border-2 border-snow" />
       </View>
       <Text variant="small" tone="soft" className="text-center">

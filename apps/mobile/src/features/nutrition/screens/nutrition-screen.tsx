@@ -86,7 +86,7 @@ export function NutritionScreen() {
   useForgetLeftovers('nutrition');
 
   useEffect(() => {
-    loadDecoder();
+    void loadDecoder();
     return viewToday;
   }, []);
 
