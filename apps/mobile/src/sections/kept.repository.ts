@@ -1,5 +1,5 @@
 import { dayOf } from '@logbook/core/days';
-import { and, eq, getTableColumns, gt, inArray, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, inArray, ne, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Db } from '@/db/connection.types';
 import { ledgerTable } from '@/db/schema/ledger.schema';
@@ -23,6 +23,9 @@ export const whereKept = (
   and(
     ...Object.entries(match).map(([field, value]) =>
       eq(columnOf(kept, field), value)
+    ),
+    ...Object.entries(kept.except ?? {}).map(([field, value]) =>
+      ne(columnOf(kept, field), value)
     )
   );
 

@@ -1,7 +1,13 @@
 import type { SectionLayout } from '@logbook/core/settings';
 import { stampAfter } from '@logbook/core/versions';
 import { moveItem } from '@/lib/utils/list.utils';
-import type { Registry, Section, Switchable } from './section.types';
+import type {
+  KeptRecords,
+  Part,
+  Registry,
+  Section,
+  Switchable
+} from './section.types';
 
 type Switches = SectionLayout['sections'];
 
@@ -11,16 +17,30 @@ const numbered = (switches: Switches) =>
 /** A section and its parts. */
 export const switchablesOf = (section: Section) => [section, ...section.parts];
 
-/** All that a part keeps, or a section with its parts. */
-export const recordsOf = (item: Switchable | Section) =>
-  ('parts' in item ? switchablesOf(item) : [item]).flatMap(
-    ({ records }) => records
-  );
+/** All that a switch hides: what a section and its parts keep, or a part's share of it. */
+export const recordsOf = (item: Switchable | Part | Section) =>
+  'parts' in item
+    ? switchablesOf(item).flatMap(({ records }) => records)
+    : [...item.records, ...(('alsoHides' in item && item.alsoHides) || [])];
+
+/** The sections and parts whose switch hides babies or people. */
+export const subjectKeepers = (registry: Registry) =>
+  registry
+    .flatMap(switchablesOf)
+    .filter(item => recordsOf(item).some(({ type }) => type === 'Subject'));
 
 export const hasFields = (
   record: Record<string, unknown>,
   match: object = {}
 ) => Object.entries(match).every(([field, value]) => record[field] === value);
+
+const covers =
+  (type: string, record: Record<string, unknown>) => (kept: KeptRecords) =>
+    kept.type === type &&
+    hasFields(record, kept.match) &&
+    !Object.entries(kept.except ?? {}).some(
+      ([field, value]) => record[field] === value
+    );
 
 /** The section that keeps a record, and the section or part whose switch hides it. */
 export const homeOf = (
@@ -30,11 +50,7 @@ export const homeOf = (
 ) =>
   registry
     .flatMap(section => switchablesOf(section).map(item => ({ section, item })))
-    .find(({ item }) =>
-      item.records.some(
-        kept => kept.type === type && hasFields(record, kept.match)
-      )
-    );
+    .find(({ item }) => item.records.some(covers(type, record)));
 
 /** Puts a stored layout in order, with whatever it lacks appended and on. Unknown keys stay. */
 export function completeLayout(
@@ -78,6 +94,18 @@ export const isVisible = (
   layout: SectionLayout,
   key: string
 ) => hidersOf(registry, layout, key).length === 0;
+
+/** Whether every switch that would hide a record is on. */
+export const isRecordVisible = (
+  registry: Registry,
+  layout: SectionLayout,
+  type: string,
+  record: Record<string, unknown>
+) =>
+  registry
+    .flatMap(switchablesOf)
+    .filter(item => recordsOf(item).some(covers(type, record)))
+    .every(({ key }) => isOn(layout, key));
 
 /** The sections that are on, in the saved order. */
 export const visibleSections = (registry: Registry, layout: SectionLayout) =>

@@ -9,6 +9,8 @@ export type KeptRecords = {
     type: Type;
     /** Narrows a type that several sections use. */
     match?: Partial<RecordOf<Type>>;
+    /** Leaves out those with any of these values. */
+    except?: Partial<RecordOf<Type>>;
     /** Set on what the user would call an entry: the field that dates it. */
     entry?: { date: keyof RecordOf<Type>; match?: Partial<RecordOf<Type>> };
   };
@@ -42,6 +44,8 @@ export interface Switchable {
 export interface Part extends Switchable {
   /** The folder of its routes inside its section's. */
   route: string;
+  /** Records that its section or another part keeps, and that its switch hides too. */
+  alsoHides?: KeptRecords[];
 }
 
 /** A page in More that is reachable while any section that lists it is on. */

@@ -5,6 +5,7 @@ import {
   completeLayout,
   hidersOf,
   isVisible,
+  recordsOf,
   switchablesOf,
   switchOf,
   withLayoutOf,
@@ -83,15 +84,16 @@ export async function takeArrivals(registry: Registry, db: Db) {
       .map(item => ({
         item,
         since: hiddenSince(item.key).get() ?? 0,
-        // Parts that come back with their section are reported under its name.
-        reportAs: returned(section) ? section : item
+        // Parts that come back with their section are reported under its name, each entry once.
+        reportAs: returned(section) ? section : item,
+        records: returned(section) ? item.records : recordsOf(item)
       }))
   );
   for (const { item } of returns) hiddenSince(item.key).clear();
 
   const counts = new Map<Switchable, number>();
-  for (const { item, since, reportAs } of returns) {
-    const count = await countArrivals(db, item.records, since);
+  for (const { since, reportAs, records } of returns) {
+    const count = await countArrivals(db, records, since);
     if (count) counts.set(reportAs, count + (counts.get(reportAs) ?? 0));
   }
   return counts;

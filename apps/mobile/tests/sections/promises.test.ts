@@ -5,7 +5,12 @@ import { openLogbook } from '@/db/logbook';
 import { REGISTRY } from '@/providers/registry';
 import { createClock } from '@/sections/clock';
 import { summariseKept } from '@/sections/kept.repository';
-import { recordsOf, switchablesOf, withSwitch } from '@/sections/layout';
+import {
+  isRecordVisible,
+  recordsOf,
+  switchablesOf,
+  withSwitch
+} from '@/sections/layout';
 import { readLayout, storedLayout } from '@/sections/layout.store';
 import { setSwitch, settleHidden, takeArrivals } from '@/sections/switching';
 import { mmkvContents } from '../support/mmkv';
@@ -24,6 +29,7 @@ const sampleEntries = item =>
         kept.type === type &&
         kept.entry &&
         holds(fields, kept.match) &&
+        !(kept.except && holds(fields, kept.except)) &&
         holds(fields, kept.entry.match)
     )
   );
@@ -72,6 +78,16 @@ describe.each(SWITCHABLES)('$key', item => {
     });
   });
 
+  test('its entries may be shown only while it is on', () => {
+    const shown = () =>
+      sampleEntries(item).filter(([type, fields]) =>
+        isRecordVisible(REGISTRY, readLayout(REGISTRY), type, fields)
+      );
+    expect(shown()).toEqual(sampleEntries(item));
+    setSwitch(REGISTRY, item.key, false);
+    expect(shown()).toEqual([]);
+  });
+
   test('on return it reports once what arrived, and not what was only edited', async () => {
     const logbook = await openTestLogbook();
     const [[type, fields]] = sampleEntries(item);
@@ -89,6 +105,24 @@ describe.each(SWITCHABLES)('$key', item => {
     );
     expect(await takeArrivals(REGISTRY, logbook.db)).toEqual(new Map());
   });
+});
+
+test('People counts its people’s entries, which Nutrition counts once', async () => {
+  const logbook = await openTestLogbook();
+  const [nutrition, people] = ['nutrition', 'people'].map(key =>
+    SWITCHABLES.find(item => item.key === key)
+  );
+  setSwitch(REGISTRY, 'nutrition', false);
+  wait(1);
+  await saveSamples(logbook);
+  setSwitch(REGISTRY, 'nutrition', true);
+
+  const countOf = async item =>
+    (await summariseKept(logbook.db, recordsOf(item))).count;
+  expect([await countOf(people), await countOf(nutrition)]).toEqual([1, 4]);
+  expect(await takeArrivals(REGISTRY, logbook.db)).toEqual(
+    new Map([[nutrition, 4]])
+  );
 });
 
 describe('running work', () => {

@@ -1,3 +1,4 @@
+import { ME } from '@logbook/core/ids';
 import GlassWater from 'lucide-react-native/icons/glass-water';
 import Pill from 'lucide-react-native/icons/pill';
 import Users from 'lucide-react-native/icons/users';
@@ -30,8 +31,11 @@ export const peoplePart: Part = {
   route: 'people',
   title: () => t('nutrition.people.title'),
   icon: Users,
-  records: [
-    { type: 'Subject', match: { kind: 'person' }, entry: { date: 'createdAt' } }
+  records: [{ type: 'Subject', match: { kind: 'person' } }],
+  alsoHides: [
+    { type: 'FoodLog', except: { subjectId: ME }, entry: { date: 'date' } },
+    { type: 'DrinkLog', except: { subjectId: ME }, entry: { date: 'at' } },
+    { type: 'SupplementLog', except: { subjectId: ME }, entry: { date: 'at' } }
   ],
   chooseSubject: chosenEaterId.set
 };

@@ -2,15 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useSections } from '@/sections/hooks/use-sections.hook';
-import { homeOf, isVisible } from '@/sections/layout';
+import { isRecordVisible } from '@/sections/layout';
 import type { NotSynced } from '@/sync/not-synced.repository';
 import { inWords, showFields } from '../not-synced.utils';
 
 export function NotSyncedCard({ type, record, reason }: NotSynced) {
   const { t } = useTranslation();
   const { registry, layout } = useSections();
-  const home = homeOf(registry, type, record);
-  const isShown = !home || isVisible(registry, layout, home.item.key);
+  const isShown = isRecordVisible(registry, layout, type, record);
 
   return (
     <Card className="mb-3 gap-1">
