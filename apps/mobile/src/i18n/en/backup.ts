@@ -28,7 +28,9 @@ export const backup = {
     hidden: 'Sections that are off get their entries, and stay off.',
     shared: 'A baby or person that someone shares with you is left as it is.',
     standIns:
-      'Some entries have no matching baby or person, so they go under: {{names}}.'
+      'Some entries have no matching baby or person, so they go under: {{names}}.',
+    unnamedStandIns:
+      'Some entries have no matching baby or person, so they go under a new one.'
   },
   unnamed: { baby: 'Unnamed baby', person: 'Unnamed person' },
   imported_zero: 'Backup imported.',

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { ErrorLine } from '@/components/ui/field-frame';
 import { Sheet } from '@/components/ui/sheet';
@@ -38,9 +37,31 @@ export function EraseSheet({ section, tally, onClose }: Props) {
   const scope = section ? 'section' : 'all';
   const words = { title: section?.title() ?? '', count: entriesIn(lost) };
 
+  const footer =
+    share === null ? (
+      <>
+        <ExportButton look="outlined" label={t('backup.exportFirst')} />
+        <ErrorLine error={failure} />
+        <Button
+          look="danger"
+          label={t(`backup.ask.${scope}.action`, words)}
+          onPress={() => {
+            setConfirmed(lost);
+            erase();
+          }}
+        />
+      </>
+    ) : (
+      <ProgressBar label={t('backup.erasing')} share={share} />
+    );
+
   return (
-    <Sheet open title={t(`backup.ask.${scope}.title`, words)} onClose={onClose}>
-      <TallyList tally={lost} isOff={key => !isOn(layout, key)} />
+    <Sheet
+      open
+      title={t(`backup.ask.${scope}.title`, words)}
+      footer={footer}
+      onClose={onClose}
+    >
       <Text tone="soft">
         {[
           t(`backup.ask.${scope}.message`, words),
@@ -48,22 +69,7 @@ export function EraseSheet({ section, tally, onClose }: Props) {
           t('backup.ask.final')
         ].join(' ')}
       </Text>
-      {share === null ? (
-        <View className="gap-2">
-          <ExportButton look="outlined" label={t('backup.exportFirst')} />
-          <ErrorLine error={failure} />
-          <Button
-            look="danger"
-            label={t(`backup.ask.${scope}.action`, words)}
-            onPress={() => {
-              setConfirmed(lost);
-              erase();
-            }}
-          />
-        </View>
-      ) : (
-        <ProgressBar label={t('backup.erasing')} share={share} />
-      )}
+      <TallyList tally={lost} isOff={key => !isOn(layout, key)} />
     </Sheet>
   );
 }

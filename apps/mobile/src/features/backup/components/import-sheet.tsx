@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { showDate } from '@/lib/format/date.format';
 import { useToday } from '@/lib/time/use-now.hook';
 import { useSections } from '@/sections/hooks/use-sections.hook';
-import { isOn } from '@/sections/layout';
+import { isOn, subjectKeepers } from '@/sections/layout';
 import type { Importing, Preview } from '../hooks/use-import.hook';
 import { recordsIn } from '../tally';
 import { ProgressBar } from './progress-bar';
@@ -19,11 +19,13 @@ const NAMES_SHOWN = 3;
 function Contents({ preview }: { preview: Preview }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { layout } = useSections();
+  const { registry, layout } = useSections();
   const { name, backup, tally, isRestore, standInNames, skipsShared } = preview;
   const restored = (isRestore && backup.settings.sections) || [];
   const isOff = (key: string) =>
     !(restored.find(entry => entry.key === key)?.enabled ?? isOn(layout, key));
+  // A stand-in can take its name from a baby or person of either kind.
+  const hidesNames = subjectKeepers(registry).some(({ key }) => isOff(key));
 
   const notes = [
     !isRestore && t('backup.notes.merge'),
@@ -33,7 +35,7 @@ function Contents({ preview }: { preview: Preview }) {
     ) && t('backup.notes.hidden'),
     skipsShared && t('backup.notes.shared'),
     standInNames.length > 0 &&
-      t('backup.notes.standIns', {
+      t(`backup.notes.${hidesNames ? 'unnamedStandIns' : 'standIns'}`, {
         names: [...new Set(standInNames)].slice(0, NAMES_SHOWN).join(', ')
       })
   ].filter(Boolean);
@@ -70,8 +72,28 @@ export function ImportSheet({ importing }: { importing: Importing }) {
   const { t } = useTranslation();
   const { state, choose, confirm, close } = importing;
 
+  const footer =
+    state?.step === 'ready' ? (
+      <>
+        <ErrorLine error={state.failure} />
+        <Button
+          label={t('backup.import')}
+          onPress={() => confirm(state.preview)}
+        />
+      </>
+    ) : (
+      state?.step === 'importing' && (
+        <ProgressBar label={t('backup.importing')} share={state.share} />
+      )
+    );
+
   return (
-    <Sheet open={!!state} title={t('backup.importTitle')} onClose={close}>
+    <Sheet
+      open={!!state}
+      title={t('backup.importTitle')}
+      footer={footer}
+      onClose={close}
+    >
       {state?.step === 'reading' && (
         <ProgressBar label={t('backup.reading')} share={state.share} />
       )}
@@ -91,18 +113,6 @@ export function ImportSheet({ importing }: { importing: Importing }) {
         </>
       )}
       {!!state && 'preview' in state && <Contents preview={state.preview} />}
-      {state?.step === 'ready' && (
-        <View className="gap-2">
-          <ErrorLine error={state.failure} />
-          <Button
-            label={t('backup.import')}
-            onPress={() => confirm(state.preview)}
-          />
-        </View>
-      )}
-      {state?.step === 'importing' && (
-        <ProgressBar label={t('backup.importing')} share={state.share} />
-      )}
     </Sheet>
   );
 }

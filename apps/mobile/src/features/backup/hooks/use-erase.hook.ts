@@ -6,7 +6,7 @@ import { useLogbook, useRead } from '@/db/use-logbook.hook';
 import { effectsOnOthers } from '@/features/sharing/sharing.repository';
 import { t } from '@/i18n';
 import { useRegistry, useSections } from '@/sections/hooks/use-sections.hook';
-import { isOn, switchablesOf } from '@/sections/layout';
+import { isOn, subjectKeepers } from '@/sections/layout';
 import type { Section } from '@/sections/section.types';
 import { useAccount } from '@/sync/account.store';
 import { readKeeper } from '@/sync/keeper.repository';
@@ -23,9 +23,9 @@ export function useEraseReach(section: Section | null) {
 
   // A name is content, which a hidden section never shows.
   const { registry, layout } = useSections();
-  const withNames = (section ? [section] : registry)
-    .flatMap(switchablesOf)
-    .every(({ key }) => isOn(layout, key));
+  const withNames = subjectKeepers(section ? [section] : registry).every(
+    ({ key }) => isOn(layout, key)
+  );
   const others =
     useRead(
       {
