@@ -3,17 +3,20 @@ import {
   useEffect,
   useEffectEvent,
   useState,
-  type PropsWithChildren
+  type ReactElement,
+  type ReactNode
 } from 'react';
 import { cameFromHistory } from '@/lib/platform/history';
 import type { Switchable } from '../section.types';
 import { SwitchedOffPage } from './switched-off-page';
 
-interface Props extends PropsWithChildren {
+interface Props {
   /** The section or part that is off, if what is behind the gate is hidden. */
   hider: Switchable | undefined;
   /** Takes this route out of view and off the back stack. */
   leave: () => void;
+  /** While hidden, it is handed the page to show in place of every screen. */
+  children: (cover: ReactElement | null) => ReactNode;
 }
 
 /**
@@ -43,6 +46,8 @@ export function Gate({ hider, leave, children }: Props) {
     return () => clearTimeout(timer);
   }, [hidden, isFocused]);
 
-  if (!hidden) return opened ? children : null;
-  return isFocused ? <SwitchedOffPage item={hider} onLeave={leave} /> : null;
+  if (!hidden) return opened ? children(null) : null;
+  return isFocused
+    ? children(<SwitchedOffPage item={hider} onLeave={leave} />)
+    : null;
 }

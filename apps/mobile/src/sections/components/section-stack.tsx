@@ -10,36 +10,14 @@ import {
 import { isOn } from '../layout';
 import { readLayout } from '../layout.store';
 import { homeKey, partAt } from '../places';
-import type { Part, Section } from '../section.types';
+import type { Part } from '../section.types';
 import { Gate } from './gate';
 
 function PartGate({ part, children }: PropsWithChildren<{ part: Part }>) {
   const hider = useIsVisible(part) ? undefined : part;
   return (
     <Gate hider={hider} leave={useCloseScreen()}>
-      {children}
-    </Gate>
-  );
-}
-
-function SectionGate({
-  section,
-  children
-}: PropsWithChildren<{ section: Section }>) {
-  const registry = useRegistry();
-  const tabs = useNavigation();
-  const hider = useIsVisible(section) ? undefined : section;
-
-  function leave() {
-    const state = tabs.getState();
-    if (state?.routes[state.index]?.name !== section.key) return;
-    // Unlike navigating, jumping leaves a screen above the tabs where it is.
-    tabs.dispatch(TabActions.jumpTo(homeKey(registry, readLayout(registry))));
-  }
-
-  return (
-    <Gate hider={hider} leave={leave}>
-      {children}
+      {cover => cover ?? children}
     </Gate>
   );
 }
@@ -47,19 +25,37 @@ function SectionGate({
 /** The layout of a section's routes. The folder's name says which section it is. */
 export function SectionStack() {
   const { name } = useRoute();
-  const section = useRegistry().find(({ key }) => key === name);
+  const registry = useRegistry();
+  const tabs = useNavigation();
+  const isVisible = useIsVisible({ key: name });
+  const section = registry.find(({ key }) => key === name);
   if (!section) throw new Error(`The section ${name} is not in the registry`);
 
+  function leave() {
+    const state = tabs.getState();
+    if (state?.routes[state.index]?.name !== name) return;
+    // Unlike navigating, jumping leaves a screen above the tabs where it is.
+    tabs.dispatch(TabActions.jumpTo(homeKey(registry, readLayout(registry))));
+  }
+
   return (
-    <SectionGate section={section}>
-      <Stack
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ route, children }) => {
-          const part = partAt(section, route.name);
-          return part ? <PartGate part={part}>{children}</PartGate> : children;
-        }}
-      />
-    </SectionGate>
+    <Gate hider={isVisible ? undefined : section} leave={leave}>
+      {cover => (
+        // The stack stays under the cover, since it holds the address that a link asked for.
+        <Stack
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ route, children }) => {
+            const part = partAt(section, route.name);
+            if (cover) return cover;
+            return part ? (
+              <PartGate part={part}>{children}</PartGate>
+            ) : (
+              children
+            );
+          }}
+        />
+      )}
+    </Gate>
   );
 }
 
@@ -76,7 +72,7 @@ export function SharedPageStack() {
 
   return (
     <Gate hider={hider} leave={useCloseScreen()}>
-      <Stack screenOptions={{ headerShown: false }} />
+      {cover => cover ?? <Stack screenOptions={{ headerShown: false }} />}
     </Gate>
   );
 }

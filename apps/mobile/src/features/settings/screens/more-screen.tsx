@@ -1,14 +1,14 @@
 import { router, type Href } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
-import ToggleLeft from 'lucide-react-native/icons/toggle-left';
+import ToggleRight from 'lucide-react-native/icons/toggle-right';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
-import { RowCard } from '@/components/ui/card';
-import { EmptyHint } from '@/components/ui/empty-hint';
+import { Card, RowCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
-import { JoinRow } from '@/features/sharing/components/join-row';
+import { Text } from '@/components/ui/text';
 import { CoachCard } from '@/features/ai/components/coach-card';
+import { JoinRow } from '@/features/sharing/components/join-row';
 import { openSection, useSections } from '@/sections/hooks/use-sections.hook';
 import { visibleSections } from '@/sections/layout';
 
@@ -22,12 +22,14 @@ export function MoreScreen() {
   return (
     <Screen title={t('sections.more')}>
       {visible.length === 0 && (
-        <EmptyHint icon={ToggleLeft} hint={t('sections.allOff')}>
+        <Card className="gap-3">
+          <Text tone="soft">{t('sections.allOff')}</Text>
           <Button
+            icon={ToggleRight}
             label={t('sections.choose')}
             onPress={() => router.navigate('/settings/sections')}
           />
-        </EmptyHint>
+        </Card>
       )}
       {rows.length + pages.length > 0 && (
         <RowCard>
