@@ -1,5 +1,20 @@
 import { expect } from './app';
 
+export const BENCH = 'Bench press';
+export const PUSH = { [BENCH]: { Sets: '2', Reps: '8', Weight: '60' } };
+export const weightField = (app, set) =>
+  app.field(`Weight: ${BENCH}, set ${set}`);
+export const repsField = (app, set) => app.field(`Reps: ${BENCH}, set ${set}`);
+export const rest = app => app.page.getByRole('timer');
+
+/** Starts on a Wednesday morning. Time stands still, and moves by `wait`. */
+export async function start(app) {
+  let now = Date.parse('2027-01-06T09:00:00Z');
+  await app.page.clock.setFixedTime(now);
+  await app.start('/workouts');
+  return seconds => app.page.clock.setFixedTime((now += seconds * 1000));
+}
+
 /** The tick of a set, as in `tick(app, 'Bench press', 1)`. */
 export const tick = (app, exercise, number) =>
   app.page.getByRole('checkbox', {

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ComponentProps, PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { moveItem } from '@/lib/utils/list.utils';
 import { IconButton } from './button';
 import { Card } from './card';
 import { MoveButtons } from './move-buttons';
@@ -10,6 +11,20 @@ import { Text } from './text';
 export interface ItemPlace extends ComponentProps<typeof MoveButtons> {
   onRemove: () => void;
 }
+
+/** What the card of the item at `index` does to its list. */
+export const bindItem = <Item,>(
+  items: Item[],
+  index: number,
+  setItems: (items: Item[]) => void
+) => ({
+  index,
+  count: items.length,
+  onChange: (changed: Item) =>
+    setItems(items.map((item, at) => (at === index ? changed : item))),
+  onMove: (from: number, to: number) => setItems(moveItem(items, from, to)),
+  onRemove: () => setItems(items.filter((_, at) => at !== index))
+});
 
 /** One item of a list being edited: its name, the buttons that move and remove it, and its fields. */
 export function ItemCard({

@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import type { Row } from '@/db/schema/records.schema';
 import { t } from '@/i18n';
 import { exercises as texts } from '@/i18n/en/exercises';
@@ -31,13 +32,21 @@ export const describeExercise = ({ muscleGroup, kind, builtIn }: Exercise) =>
     !builtIn && t('exercises.ownOne')
   );
 
-export interface ExerciseFilter {
-  query: string;
-  /** `all`, `own` or a muscle group. */
-  group: string;
-}
+export const filterSchema = z
+  .object({
+    query: z.string(),
+    /** `all`, `own` or a muscle group. */
+    group: z.string()
+  })
+  .catch({ query: '', group: 'all' });
 
-export const NO_FILTER: ExerciseFilter = { query: '', group: 'all' };
+export type ExerciseFilter = z.output<typeof filterSchema>;
+
+/** A new exercise starts as what was looked for. */
+export const soughtExercise = ({ query, group }: ExerciseFilter) => ({
+  name: query,
+  muscleGroup: knownMuscle(group)
+});
 
 export function filterExercises(
   exercises: readonly Exercise[],

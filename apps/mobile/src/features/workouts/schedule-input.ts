@@ -5,6 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import * as z from 'zod';
 import type { Accepted } from '@/features/ai/suggestions.repository';
 import type { Exercise } from '@/features/exercises/exercise.utils';
+import { t } from '@/i18n';
 import { typedNumber } from '@/lib/format/number.format';
 import { explainIssue, numberInput } from '@/lib/forms/input-rules';
 import { effortRules, typedEffort } from './effort-input';
@@ -87,7 +88,9 @@ export const scheduleRules = z.object({
   weekdays,
   items: z
     .array(itemRule)
-    .min(1)
     .max(LIST_LENGTH)
+    .refine(list => list.length > 0, {
+      error: () => t('workouts.schedule.needsExercise')
+    })
     .transform(list => list.map((item, order) => ({ ...item, order })))
 });

@@ -72,7 +72,8 @@ export const workouts = {
     everyDay: 'Every day',
     exercises: 'Exercises',
     empty: 'Add the exercises in the order you do them.',
-    zeroWeight: 'A weight of 0 starts from your last workout’s.',
+    needsExercise: 'Add at least one exercise.',
+    zeroWeight: 'Leave a weight at 0 to start from last time’s.',
     deleted: 'Schedule deleted. Its workouts stay in History.'
   },
   history: {

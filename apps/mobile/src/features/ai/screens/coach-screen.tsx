@@ -9,7 +9,7 @@ import * as z from 'zod';
 import { Button, IconButton } from '@/components/ui/button';
 import { EmptyHint } from '@/components/ui/empty-hint';
 import { ErrorLine } from '@/components/ui/field-frame';
-import { askFirst } from '@/components/ui/question.store';
+import { askFirst, useQuestion } from '@/components/ui/question.store';
 import { Screen } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
 import { usePreferences } from '@/lib/storage/preferences.store';
@@ -41,7 +41,9 @@ function Chat() {
       forgetRemembered(MESSAGE_KEY);
     }
   );
-  const shown: ChatMessage[] = isWaiting
+  // Behind the consent dialog, the message must not look sent.
+  const isSent = !useQuestion(({ open }) => open) && isWaiting;
+  const shown: ChatMessage[] = isSent
     ? [...chat, { role: 'user', text: field.value }]
     : chat;
 
@@ -64,17 +66,17 @@ function Chat() {
           <Button look="bare" label={t('common.retry')} onPress={send} />
         </View>
       )}
-      <View className="flex-row items-start gap-2">
+      <View className="flex-row items-end gap-2">
         <TextField
           hideLabel
           className="flex-1"
           label={t('ai.coach.message')}
           placeholder={t('ai.coach.message')}
-          enterKeyHint="send"
-          onSubmitEditing={send}
+          multiline
+          style={{ maxHeight: 160 }}
           readOnly={isWaiting}
           {...field}
-          value={isWaiting ? '' : field.value}
+          value={isSent ? '' : field.value}
         />
         <IconButton
           icon={ArrowUp}
@@ -112,7 +114,7 @@ function Chat() {
     >
       {shown.length > 0 ? (
         <ChatLog messages={shown}>
-          {isWaiting && <Waiting label={t('ai.waiting')} />}
+          {isSent && <Waiting label={t('ai.waiting')} />}
         </ChatLog>
       ) : obstacle.kind ? (
         <ObstacleNote {...obstacle} />

@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
 import { Button } from '@/components/ui/button';
 import { CardSlice } from '@/components/ui/card';
 import { EmptyHint } from '@/components/ui/empty-hint';
@@ -23,15 +22,11 @@ import { ExerciseSearch } from '../components/exercise-search';
 import {
   describeExercise,
   filterExercises,
-  knownMuscle,
-  NO_FILTER,
+  filterSchema,
+  soughtExercise,
   type Exercise
 } from '../exercise.utils';
 import { useExercises } from '../hooks/use-exercises.hook';
-
-const filterSchema = z
-  .object({ query: z.string(), group: z.string() })
-  .catch(NO_FILTER);
 
 /** Deleting only archives, so that history and schedules keep the name. */
 function useArchive() {
@@ -61,10 +56,8 @@ export function ExerciseLibraryScreen() {
   const found = filterExercises(exercises?.listed ?? [], filter);
   const lacksOwn = filter.group === 'own' && !filter.query;
 
-  /** A new exercise starts as a copy of a template, or as what was looked for. */
   function startOf(templateId: string): Partial<Exercise> {
-    if (!templateId || !exercises)
-      return { name: filter.query, muscleGroup: knownMuscle(filter.group) };
+    if (!templateId || !exercises) return soughtExercise(filter);
     const { name, muscleGroup, kind } = exercises.get(templateId);
     return { name: t('exercises.copyName', { name }), muscleGroup, kind };
   }

@@ -68,6 +68,7 @@ export function RunFace({ face, phase }: Props) {
             tone={phase.isEffort ? 'ember' : 'calm'}
             role="heading"
             aria-level={2}
+            numberOfLines={3}
             className="text-center"
           >
             {phase.name}

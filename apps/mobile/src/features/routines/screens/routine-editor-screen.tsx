@@ -1,8 +1,7 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/button';
 import { Group } from '@/components/ui/card';
 import { ErrorLine } from '@/components/ui/field-frame';
+import { bindItem } from '@/components/ui/item-card';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useLogbook } from '@/db/use-logbook.hook';
@@ -14,9 +13,7 @@ import {
   type EditorProps
 } from '@/features/logs/components/edited-record';
 import { useCloseScreen } from '@/lib/platform/use-close-screen.hook';
-import { moveItem } from '@/lib/utils/list.utils';
 import { useDraftForm } from '@/sections/hooks/use-draft-form.hook';
-import { useRememberedOpen } from '@/sections/remembered';
 import { CuedEditor } from '../components/cued-editor';
 import { StepCard } from '../components/step-card';
 import { routineRules, routineValues, withStep } from '../editor-rules';
@@ -25,7 +22,6 @@ function RoutineEditor({ record }: EditorProps<'Routine'>) {
   const { t } = useTranslation();
   const { write } = useLogbook();
   const exercises = useExercises();
-  const [picking, setPicking] = useRememberedOpen('routines/picking');
   const form = useDraftForm({
     key: `routines/draft/${record?.id ?? NEW_ID}`,
     initial: routineValues(record),
@@ -50,29 +46,17 @@ function RoutineEditor({ record }: EditorProps<'Routine'>) {
             key={step.key}
             step={step}
             name={exercises.get(step.saved.exerciseId).name}
-            index={index}
-            count={steps.length}
             error={form.errorAt(`steps.${index}.${step.mode}`)}
-            onChange={changed =>
-              setSteps(steps.map(other => (other === step ? changed : other)))
-            }
-            onMove={(from, to) => setSteps(moveItem(steps, from, to))}
-            onRemove={() => setSteps(steps.filter(other => other !== step))}
+            {...bindItem(steps, index, setSteps)}
           />
         ))}
-        <Button
-          look="outlined"
-          icon={Plus}
+        <ExercisePicker
+          memoryKey="routines/picking"
           label={t('routines.addStep')}
-          onPress={() => setPicking(true)}
+          onPick={exercise => setSteps(withStep(steps, exercise))}
         />
         <ErrorLine error={error} />
       </Group>
-      <ExercisePicker
-        open={picking}
-        onPick={exercise => setSteps(withStep(steps, exercise))}
-        onClose={() => setPicking(false)}
-      />
     </CuedEditor>
   );
 }

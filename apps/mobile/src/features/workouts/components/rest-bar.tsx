@@ -20,7 +20,7 @@ export function RestBar({ sessionId }: { sessionId: string }) {
     return null;
   const isPaused = face.status === 'paused';
   const control = (label: string, onPress: () => void) => (
-    <Button look="outlined" className="px-2.5" {...{ label, onPress }} />
+    <Button look="outlined" className="grow px-2.5" {...{ label, onPress }} />
   );
 
   return (
@@ -31,7 +31,7 @@ export function RestBar({ sessionId }: { sessionId: string }) {
         className="h-1 rounded-none"
       />
       <View className="flex-row flex-wrap items-center gap-1.5 p-2 pl-3">
-        <View accessible role="timer" className="grow">
+        <View accessible role="timer" className="grow-[100]">
           <Text variant="caption" tone="soft">
             {t(isPaused ? 'workouts.rest.paused' : 'workouts.rest.title')}
           </Text>
@@ -39,22 +39,25 @@ export function RestBar({ sessionId }: { sessionId: string }) {
             {showClock(face.secondsLeft)}
           </Text>
         </View>
-        {isPaused ? (
-          <Button
-            label={t('workouts.rest.resume')}
-            onPress={restClock.resume}
-          />
-        ) : (
-          <>
-            {control(t('workouts.rest.shorter', { seconds: STEP }), () =>
-              restClock.extend(-STEP)
-            )}
-            {control(t('workouts.rest.longer', { seconds: STEP }), () =>
-              restClock.extend(STEP)
-            )}
-          </>
-        )}
-        {control(t('workouts.rest.skip'), restClock.stop)}
+        {/* With large text the buttons wrap together, and then fill their line. */}
+        <View className="grow flex-row gap-1.5">
+          {isPaused ? (
+            <Button
+              label={t('workouts.rest.resume')}
+              onPress={restClock.resume}
+            />
+          ) : (
+            <>
+              {control(t('workouts.rest.shorter', { seconds: STEP }), () =>
+                restClock.extend(-STEP)
+              )}
+              {control(t('workouts.rest.longer', { seconds: STEP }), () =>
+                restClock.extend(STEP)
+              )}
+            </>
+          )}
+          {control(t('workouts.rest.skip'), restClock.stop)}
+        </View>
       </View>
     </Card>
   );

@@ -1,9 +1,8 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/button';
 import { Group } from '@/components/ui/card';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { ErrorLine, FieldFrame } from '@/components/ui/field-frame';
+import { bindItem } from '@/components/ui/item-card';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useLogbook } from '@/db/use-logbook.hook';
@@ -19,9 +18,7 @@ import {
 import { EditorScreen } from '@/features/logs/components/editor-screen';
 import { useCloseScreen } from '@/lib/platform/use-close-screen.hook';
 import { usePreferences } from '@/lib/storage/preferences.store';
-import { moveItem } from '@/lib/utils/list.utils';
 import { useDraftForm } from '@/sections/hooks/use-draft-form.hook';
-import { useRememberedOpen } from '@/sections/remembered';
 import { ScheduleItemCard } from '../components/schedule-item-card';
 import {
   itemDraft,
@@ -39,7 +36,6 @@ function ScheduleForm({
   const { t } = useTranslation();
   const { write } = useLogbook();
   const { weightUnit } = usePreferences();
-  const [picking, setPicking] = useRememberedOpen('workouts/picking/schedule');
   const form = useDraftForm({
     key: `workouts/schedule/${schedule?.id ?? NEW_ID}`,
     initial: {
@@ -100,21 +96,16 @@ function ScheduleForm({
             key={draft.key}
             draft={draft}
             name={exercises.get(draft.item.exerciseId).name}
-            index={index}
-            count={items.length}
             errorOf={field => form.errorAt(`items.${index}.${field}`)}
-            onChange={changed =>
-              setItems(items.map(other => (other === draft ? changed : other)))
-            }
-            onMove={(from, to) => setItems(moveItem(items, from, to))}
-            onRemove={() => setItems(items.filter(other => other !== draft))}
+            {...bindItem(items, index, setItems)}
           />
         ))}
-        <Button
-          look="outlined"
-          icon={Plus}
+        <ExercisePicker
+          memoryKey="workouts/picking/schedule"
           label={t('exercises.add')}
-          onPress={() => setPicking(true)}
+          onPick={exercise =>
+            setItems([...items, newItemDraft(exercise, weightUnit)])
+          }
         />
         <ExerciseSuggestions
           memoryKey={`workouts/suggestions/${schedule?.id ?? NEW_ID}`}
@@ -127,13 +118,6 @@ function ScheduleForm({
         />
         <ErrorLine error={form.errorAt('items')} />
       </Group>
-      <ExercisePicker
-        open={picking}
-        onClose={() => setPicking(false)}
-        onPick={exercise =>
-          setItems([...items, newItemDraft(exercise, weightUnit)])
-        }
-      />
     </EditorScreen>
   );
 }

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -15,7 +14,6 @@ import type { Exercises } from '@/features/exercises/exercise.repository';
 import { useExercises } from '@/features/exercises/hooks/use-exercises.hook';
 import { useStored } from '@/lib/storage/stored-value';
 import { Gone } from '@/sections/components/gone';
-import { useRememberedOpen } from '@/sections/remembered';
 import { ExerciseBlock } from '../components/exercise-block';
 import { RestBar } from '../components/rest-bar';
 import { RunningTotals } from '../components/totals-card';
@@ -50,15 +48,18 @@ function RunningWorkout({
   const { t } = useTranslation();
   const { write } = useLogbook();
   const { finish, discard } = useSessionEnd(workout);
-  const [picking, setPicking] = useRememberedOpen('workouts/picking/session');
   const { session, sets } = workout;
   const isEmpty = sets.length === 0;
   const addButton = (
-    <Button
+    <ExercisePicker
+      memoryKey="workouts/picking/session"
       look={isEmpty ? 'filled' : 'outlined'}
-      icon={Plus}
       label={t('exercises.add')}
-      onPress={() => setPicking(true)}
+      onPick={exercise =>
+        void write(tx => addExercise(tx, session.id, exercise)).catch(
+          reportFailure
+        )
+      }
     />
   );
 
@@ -108,15 +109,6 @@ function RunningWorkout({
           onPress={discard}
         />
       </View>
-      <ExercisePicker
-        open={picking}
-        onClose={() => setPicking(false)}
-        onPick={exercise =>
-          void write(tx => addExercise(tx, session.id, exercise)).catch(
-            reportFailure
-          )
-        }
-      />
     </Screen>
   );
 }

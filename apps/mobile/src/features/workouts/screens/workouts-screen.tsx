@@ -33,7 +33,9 @@ function CardTitle({ above, title }: { above: string; title: string }) {
         <Text variant="overline" tone="soft">
           {above}
         </Text>
-        <Text variant="heading">{title}</Text>
+        <Text variant="heading" numberOfLines={2}>
+          {title}
+        </Text>
       </View>
       <View className="h-px bg-hairline" />
     </>
