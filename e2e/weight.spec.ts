@@ -138,3 +138,10 @@ test('a half-typed weight and the period outlive hiding and a restart', async ({
   await expectRows(rowsOf(app), [/^79 kg/, /^80 kg/]);
   await expect(app.radio('Year')).toBeChecked();
 });
+
+test('a year that is only begun is never saved', async ({ app }) => {
+  await app.page.clock.setFixedTime('2027-01-27T10:00:00Z');
+  await app.start('/weight');
+  await addWeight(app, '80', { Date: '0026-01-27' });
+  await expect(app.heading('January 2027')).toBeVisible();
+});

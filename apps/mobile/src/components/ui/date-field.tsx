@@ -1,6 +1,8 @@
 import { dayOf, startOf } from '@logbook/core/days';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { momentMeant } from '@/lib/time/moment.utils';
 import { useNow } from '@/lib/time/use-now.hook';
 import { DatePicker } from './date-picker';
 import {
@@ -32,17 +34,29 @@ export function DayField({
 export function MomentField({ value, onChange, error }: Bound<string | null>) {
   const { t } = useTranslation();
   const now = useNow(60_000);
+  const [onlyTimePicked, setOnlyTimePicked] = useState(false);
+
+  // Until a date is given, it follows from the time.
+  function pick(mode: 'date' | 'time', picked: Date) {
+    const follows = mode === 'time' && (value === null || onlyTimePicked);
+    setOnlyTimePicked(follows);
+    onChange((follows ? momentMeant(picked, now) : picked).toISOString());
+  }
 
   return (
     <View className="gap-1.5">
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-x-2 gap-y-3">
         {(['date', 'time'] as const).map(mode => (
-          <FieldFrame key={mode} label={t(`common.${mode}`)} className="flex-1">
+          <FieldFrame
+            key={mode}
+            label={t(`common.${mode}`)}
+            className="min-w-[40%] grow"
+          >
             <DatePicker
               label={t(`common.${mode}`)}
               mode={mode}
               value={new Date(value ?? now)}
-              onChange={picked => onChange(picked.toISOString())}
+              onChange={picked => pick(mode, picked)}
             />
           </FieldFrame>
         ))}
