@@ -10,6 +10,8 @@ export function LongList<Item>(props: FlashListProps<Item>) {
       // A new entry goes on top, and should push the others down in view.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
+        // An empty list's hint stands in the middle, as on any other screen.
+        flexGrow: props.data?.length ? 0 : 1,
         paddingHorizontal: 16,
         paddingTop: 4,
         paddingBottom: 24

@@ -7,7 +7,7 @@ export const LongList: typeof Native.LongList = props => (
     keyboardShouldPersistTaps="handled"
     initialNumToRender={12}
     windowSize={5}
-    contentContainerClassName="px-4 pb-6 pt-1"
+    contentContainerClassName="grow px-4 pb-6 pt-1"
     {...(props as FlatListProps<unknown>)}
   />
 );

@@ -25,7 +25,7 @@ export function Segments<Value extends string | number>({
       <View
         role="radiogroup"
         aria-label={frame.label}
-        className="flex-row rounded-md border border-hairline bg-ground p-0.5"
+        className="flex-row flex-wrap rounded-md border border-hairline bg-ground p-0.5"
       >
         {options.map(option => (
           <Tappable
