@@ -1,22 +1,15 @@
 import { expect, test } from './support/app';
-import { expectDrawn, pixelsOf } from './support/charts';
 import { expectRows } from './support/lists';
-import { addMood, filterBy, journalRows, score, tagChip } from './support/mood';
-
-const inJanuary = day => `2027-01-${String(day).padStart(2, '0')}`;
-const groupNamed = (app, name) => app.page.getByRole('group', { name });
-
-async function startOn27January(app, path = '/mood') {
-  await app.page.clock.setFixedTime('2027-01-27T10:00:00Z');
-  await app.start(path);
-}
-
-async function hideRestartAndShow(app) {
-  await app.setSwitches({ Mood: false });
-  await app.restart('/more');
-  await app.setSwitches({ Mood: true });
-  await app.tab('Mood').click();
-}
+import {
+  addMood,
+  filterBy,
+  hideRestartAndShow,
+  inJanuary,
+  journalRows,
+  score,
+  startOn27January,
+  tagChip
+} from './support/mood';
 
 test('acceptance 2: adding a mood again opens the day’s entry', async ({
   app
@@ -116,98 +109,6 @@ test('changing the date takes a new entry along, but never over another', async 
   ]);
 });
 
-test('trends draw the month and its weekly averages, under the same filter', async ({
-  app
-}) => {
-  await startOn27January(app);
-  await app.press('Trends');
-  await expect(app.text('No mood entries in this range')).toBeVisible();
-  await app.expectAccessible();
-  await addMood(app, 1, { date: inJanuary(4), energy: 4 });
-  await app.press('Back');
-  await addMood(app, 4, { date: inJanuary(10) });
-  await addMood(app, 5, { date: inJanuary(20) });
-  await app.press('Trends');
-
-  const calendar = groupNamed(app, 'Mood calendar');
-  await expectDrawn(calendar, 'mood1', [0, 1 / 7]);
-  await expectDrawn(calendar, 'mood4', [6 / 7, 1]);
-  expect(await pixelsOf(calendar, 'mood3')).toBe(0);
-  const mood = app.page.getByRole('img', { name: 'Average mood' });
-  const energy = app.page.getByRole('img', { name: 'Average energy' });
-  await expect(mood).toHaveAccessibleName(/4 Jan: 2.5 Week of 18 Jan: 5$/);
-  await expect(energy).toHaveAccessibleName(/out of 5 Week of 4 Jan: 4$/);
-  await expectDrawn(mood, 'ember');
-  const half = await pixelsOf(mood, 'ember', [0.2, 0.4]);
-  const full = await pixelsOf(mood, 'ember', [0.6, 0.8]);
-  expect(full / half).toBeCloseTo(2, 0.5);
-  await expectDrawn(energy, 'calm', [0.2, 0.4]);
-  expect(await pixelsOf(energy, 'calm', [0.4, 1])).toBe(0);
-  await app.expectAccessible();
-
-  await filterBy(app, { 'Lowest mood': 4 });
-  await expect(mood).toHaveAccessibleName(/4 Jan: 4 /);
-  await expect(app.text('No energy scores in this range')).toBeVisible();
-  await expect.poll(() => pixelsOf(calendar, 'mood1')).toBe(0);
-  await app.press('Sunday 10 January: 4 · Good');
-  await expect(app.field('Date')).toHaveValue(inJanuary(10));
-  await app.press('Back');
-  await expect(app.button('Next month')).toBeDisabled();
-  await app.press('Previous month');
-  await expect(app.text('No mood entries in this range')).toBeVisible();
-  await app.press('Back');
-  await app.press('Journal');
-  await expect(journalRows(app)).toHaveCount(2);
-});
-
-test('tags are added, renamed, grouped, hidden and deleted', async ({
-  app
-}) => {
-  await startOn27January(app);
-  await addMood(app, 3, { date: inJanuary(26), tags: ['Sad', 'Work'] });
-  await app.press('Tags');
-  await app.press('Add group');
-  await app.saveSheet({ Name: 'Weather' });
-  await app.press('Add tag to Weather');
-  await app.fill({ Name: ' happy ' });
-  await app.press('Save');
-  await expect(app.text('This name is already in use.')).toBeVisible();
-  await app.expectAccessible();
-  await app.saveSheet({ Name: 'Rain' });
-  await app.press('Edit Work');
-  await expect(app.button('Delete')).toBeHidden();
-  await app.radio('Weather').click();
-  await app.saveSheet({ Name: 'Office' });
-  await app.press('Hide Sad');
-  await expect(app.button('Show Sad')).toBeVisible();
-  await app.expectAccessible();
-  await app.press('Back');
-
-  await app.row('Office').click();
-  await expect(tagChip(app, 'Sad')).toBeChecked();
-  await app.fill({ Date: inJanuary(27) });
-  await expect(tagChip(app, 'Sad')).toBeHidden();
-  await expect(groupNamed(app, 'Weather')).toHaveText('OfficeRain');
-
-  await app.press('Edit tags');
-  await app.press('Edit group Weather');
-  await app.press('Delete');
-  await app.press('Back');
-  await expect(groupNamed(app, 'Ungrouped')).toHaveText('OfficeRain');
-  await app.press('Back');
-
-  await app.press('Journal');
-  await filterBy(app, {}, ['Rain']);
-  await expect(app.text('No mood entries in this range')).toBeVisible();
-  await app.press('Back');
-  await app.press('Tags');
-  await app.press('Edit Rain');
-  await app.press('Delete');
-  await app.press('Back');
-  await app.press('Journal');
-  await expectRows(journalRows(app), [/Sad, Office$/]);
-});
-
 test('a mood logged in Berlin keeps its date in Los Angeles', async ({
   newDevice
 }) => {
@@ -263,17 +164,4 @@ test('a half-filled entry comes back on its date, and an untouched one on today'
   await score(app, 'Mood', 3).click();
   await app.press('Save');
   await expectRows(journalRows(app), ['3 · OkayWed 20 JanCalmHalf a thou']);
-});
-
-test('trends come back with their filter, on this month', async ({ app }) => {
-  await startOn27January(app);
-  await addMood(app, 4);
-  await app.press('Trends');
-  await filterBy(app, { 'Lowest mood': 3 });
-  await app.press('Previous month');
-  await expect(app.heading('December 2026')).toBeVisible();
-  await hideRestartAndShow(app);
-  await expect(app.heading('January 2027')).toBeVisible();
-  await expect(app.text('Mood 3–5')).toBeVisible();
-  await expectDrawn(groupNamed(app, 'Mood calendar'), 'mood4');
 });

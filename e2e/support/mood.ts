@@ -34,3 +34,18 @@ export async function filterBy(app, scores, tags = []) {
   for (const name of tags) await tagChip(app, name).click();
   await app.press('Done');
 }
+
+export const inJanuary = day => `2027-01-${String(day).padStart(2, '0')}`;
+export const groupNamed = (app, name) => app.page.getByRole('group', { name });
+
+export async function startOn27January(app, path = '/mood') {
+  await app.page.clock.setFixedTime('2027-01-27T10:00:00Z');
+  await app.start(path);
+}
+
+export async function hideRestartAndShow(app) {
+  await app.setSwitches({ Mood: false });
+  await app.restart('/more');
+  await app.setSwitches({ Mood: true });
+  await app.tab('Mood').click();
+}

@@ -42,3 +42,10 @@ test('a button that shrinks under the thumb is not remounted, which would lose t
   expect(button).toBeOnTheScreen();
   expect(button).toHaveStyle({ opacity: expect.closeTo(0.7) });
 });
+
+test('a pinned footer is part of the sheet', async () => {
+  await launch('/mood/journal');
+  await press('button', 'Filter');
+  await press('button', 'Done');
+  expect(screen.queryByLabelText('Lowest mood')).toBeNull();
+});

@@ -10,7 +10,7 @@ import type { Size } from '@/features/charts/shapes';
 import { showFullDay } from '@/lib/format/date.format';
 import { classes } from '@/lib/utils/classes.utils';
 import { usePalette } from '@/theme/use-palette.hook';
-import { openMoodEntry } from '../hooks/use-mood-form.hook';
+import { openMoodEntry } from '../hooks/use-mood-day.hook';
 import type { Trends } from '../hooks/use-trends.hook';
 import { moodColour, showScore } from '../mood.utils';
 import { monthOf } from '../trends.utils';

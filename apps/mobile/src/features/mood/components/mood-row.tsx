@@ -4,7 +4,7 @@ import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { showDay } from '@/lib/format/date.format';
 import { dotted } from '@/lib/utils/list.utils';
-import { openMoodEntry } from '../hooks/use-mood-form.hook';
+import { openMoodEntry } from '../hooks/use-mood-day.hook';
 import { showScore, type MoodEntry } from '../mood.utils';
 import { showTags, type TagSet } from '../tag.utils';
 import { MoodFace } from './mood-face';

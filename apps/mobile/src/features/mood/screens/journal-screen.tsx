@@ -10,7 +10,7 @@ import { useToday } from '@/lib/time/use-now.hook';
 import { FilteredScreen } from '../components/filtered-screen';
 import { MoodRow } from '../components/mood-row';
 import { useMoodFilter } from '../hooks/use-mood-filter.hook';
-import { openMoodEntry } from '../hooks/use-mood-form.hook';
+import { openMoodEntry } from '../hooks/use-mood-day.hook';
 import { useTags } from '../hooks/use-tags.hook';
 import { showFilter } from '../mood-filter';
 import { listEntries } from '../mood.repository';

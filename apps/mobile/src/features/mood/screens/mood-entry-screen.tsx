@@ -15,9 +15,9 @@ import { TagChips } from '../components/tag-chips';
 import {
   useEntryDate,
   useMoodDay,
-  useMoodForm,
   type MoodDay
-} from '../hooks/use-mood-form.hook';
+} from '../hooks/use-mood-day.hook';
+import { useMoodForm } from '../hooks/use-mood-form.hook';
 import { useTags } from '../hooks/use-tags.hook';
 import type { TagSet } from '../tag.utils';
 

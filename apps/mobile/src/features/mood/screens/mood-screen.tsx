@@ -14,7 +14,7 @@ import { showFullDay } from '@/lib/format/date.format';
 import { useToday } from '@/lib/time/use-now.hook';
 import { MoodRow } from '../components/mood-row';
 import { TodayCard } from '../components/today-card';
-import { openMoodEntry } from '../hooks/use-mood-form.hook';
+import { openMoodEntry } from '../hooks/use-mood-day.hook';
 import { useTags } from '../hooks/use-tags.hook';
 import { NO_FILTER } from '../mood-filter';
 import { listEntries } from '../mood.repository';

@@ -1,13 +1,11 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, IconButton } from '@/components/ui/button';
+import { useWindowDimensions, View } from 'react-native';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyHint } from '@/components/ui/empty-hint';
-import { Text } from '@/components/ui/text';
+import { Stepper } from '@/components/ui/stepper';
 import { showMonth } from '@/lib/format/date.format';
 import { useToday } from '@/lib/time/use-now.hook';
 import { FilteredScreen } from '../components/filtered-screen';
@@ -15,16 +13,20 @@ import { MoodCalendar } from '../components/mood-calendar';
 import { MoodKey } from '../components/mood-face';
 import { WeeklyAverages } from '../components/weekly-averages';
 import { useMoodFilter } from '../hooks/use-mood-filter.hook';
-import { openMoodEntry } from '../hooks/use-mood-form.hook';
+import { openMoodEntry } from '../hooks/use-mood-day.hook';
 import { useTags } from '../hooks/use-tags.hook';
 import { useTrends } from '../hooks/use-trends.hook';
 import { SCALES } from '../mood.utils';
 import type { TagSet } from '../tag.utils';
 import { monthOf } from '../trends.utils';
 
+/** Below this width the calendar takes the gutters too, so that a day stays 44 wide. */
+const NARROW = 354;
+
 function MonthOfTrends({ tagSet }: { tagSet: TagSet }) {
   const { t } = useTranslation();
   const today = useToday();
+  const isNarrow = useWindowDimensions().width < NARROW;
   const control = useMoodFilter(tagSet);
   const { trends, hasEarlier, hasLater, step } = useTrends(
     control.filter,
@@ -37,34 +39,23 @@ function MonthOfTrends({ tagSet }: { tagSet: TagSet }) {
   return (
     <FilteredScreen control={control} title={t('mood.trends.title')}>
       {trends && (
-        <Card className="gap-1 px-1.5 pb-3 pt-1">
-          <View className="flex-row items-center">
-            <IconButton
-              icon={ChevronLeft}
-              label={t('mood.trends.previous')}
-              disabled={!hasEarlier}
-              onPress={() => step(-1)}
-            />
-            <Text
-              variant="strong"
-              role="heading"
-              aria-level={2}
-              className="flex-1 text-center"
-            >
-              {showMonth(trends.month)}
-            </Text>
-            <IconButton
-              icon={ChevronRight}
-              label={t('mood.trends.next')}
-              disabled={!hasLater}
-              onPress={() => step(1)}
-            />
-          </View>
+        <Card
+          className={isNarrow ? '-mx-4 rounded-none border-x-0 p-0' : 'p-0'}
+        >
+          <Stepper
+            title={showMonth(trends.month)}
+            previous={{
+              label: t('mood.trends.previous'),
+              disabled: !hasEarlier
+            }}
+            next={{ label: t('mood.trends.next'), disabled: !hasLater }}
+            onStep={step}
+          />
           {hasEntries ? (
-            <>
+            <View className="gap-1 px-1.5 py-3">
               <MoodCalendar {...trends} today={today} />
               <MoodKey />
-            </>
+            </View>
           ) : (
             <EmptyHint icon={ChartColumn} hint={t('mood.noneInRange')}>
               <Button

@@ -1,11 +1,9 @@
 import { shiftDay } from '@logbook/core/days';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Figures } from '@/components/ui/figures';
+import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import { showDay } from '@/lib/format/date.format';
 import {
@@ -25,26 +23,13 @@ export function DayCard({ logs }: { logs: FoodLog[] }) {
 
   return (
     <Card className="p-0">
-      <View className="flex-row items-center border-b border-hairline">
-        <IconButton
-          icon={ChevronLeft}
-          label={t('common.previousDay')}
-          onPress={() => viewDay(shiftDay(day, -1))}
-        />
-        <Text
-          variant="strong"
-          tone={day === today ? 'ink' : 'ember'}
-          aria-live="polite"
-          className="flex-1 text-center"
-        >
-          {showDay(day, today)}
-        </Text>
-        <IconButton
-          icon={ChevronRight}
-          label={t('common.nextDay')}
-          onPress={() => viewDay(shiftDay(day, 1))}
-        />
-      </View>
+      <Stepper
+        title={showDay(day, today)}
+        tone={day === today ? 'ink' : 'ember'}
+        previous={{ label: t('common.previousDay') }}
+        next={{ label: t('common.nextDay') }}
+        onStep={days => viewDay(shiftDay(day, days))}
+      />
       <View
         role="group"
         aria-label={t('nutrition.dayTotal')}
