@@ -27,6 +27,7 @@ test('each kind of event is logged and totalled, and a repeat bottle takes two t
   await expect(
     app.text('4 feeds · 302.5 ml · 15 min · 1 spit-up · 2 poops')
   ).toBeVisible();
+  await expect(app.row('Poop × 2')).toBeVisible();
   await expect(app.row('Breast · 15 min · Left')).toBeVisible();
   await expect(app.text('<b>sleepy</b>')).toBeVisible();
   await app.expectAccessible();
@@ -146,4 +147,29 @@ test('a first feed opens ready to type, and the summary agrees with the day’s 
   await app.tab('Baby').click();
   await expect(app.text(/^4\.06 fl oz$/)).toBeVisible();
   await expect(app.text('2 feeds · 4.06 fl oz · 1 h')).toHaveText(/1 h$/);
+});
+
+test('refusing to delete a baby returns to their sheet, with what was typed', async ({
+  app
+}) => {
+  await start(app);
+  await app.press('Babies');
+  await app.row(/^Ada/).click();
+  await app.fill({ Name: 'Adaline' });
+  await app.press('Delete');
+  await app.press('Cancel');
+  await expect(app.field('Name')).toHaveValue('Adaline');
+});
+
+test('four figures of the summary stand in two straight columns', async ({
+  newDevice
+}) => {
+  const app = await newDevice({ viewport: { width: 320, height: 568 } });
+  await start(app);
+  await app.press('Breast');
+  await app.saveSheet({ Duration: '75' });
+  await expect(app.text(/^At breast$/)).toBeVisible();
+  const leftOf = async label => (await app.text(label).boundingBox()).x;
+  expect(await leftOf(/^At breast$/)).toBe(await leftOf(/^Feeds today$/));
+  expect(await leftOf(/^Poops$/)).toBe(await leftOf(/^Milk$/));
 });

@@ -47,15 +47,16 @@ export function showTotals(events: BabyEvent[], unit: Unit) {
   );
 }
 
-/** `Bottle · 120 ml`, `Breast · 15 min · Left`, `Poop · × 2`. */
-export const showEvent = (
+/** `Bottle · 120 ml`, `Breast · 15 min · Left`, `Poop × 2`. */
+export function showEvent(
   { type, ml, durationMin, side, count }: BabyEvent,
   unit: Unit
-) =>
-  dotted(
-    t(`baby.types.${type}`),
+) {
+  const name = t(`baby.types.${type}`);
+  return dotted(
+    count === null || count === 1 ? name : t('baby.times', { name, count }),
     ml !== null && showMeasure(ml, unit),
     durationMin !== null && showMinutes(durationMin),
-    side && t(`baby.sides.${side}`),
-    count !== null && count !== 1 && t('baby.times', { count })
+    side && t(`baby.sides.${side}`)
   );
+}

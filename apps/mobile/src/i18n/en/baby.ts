@@ -21,7 +21,7 @@ export const baby = {
   side: 'Side',
   sides: { left: 'Left', right: 'Right', both: 'Both' },
   count: 'Count',
-  times: '× {{count}}',
+  times: '{{name}} × {{count}}',
   lastFeed: 'Last feed',
   ago: '{{span}} ago',
   justNow: 'Just now',
