@@ -69,6 +69,24 @@ test.describe('with the camera allowed', () => {
     await expect(app.field('Name')).toHaveValue('Example rolled oats');
   });
 
+  test('a scanned UPC-E finds the food that was saved under its UPC-A', async ({
+    app
+  }) => {
+    await filmBarcode(VIDEO, '04252614', 'UPCE');
+    await app.start('/nutrition/foods');
+    await app.press('Add to saved foods');
+    await app.saveSheet({
+      Name: 'Gum',
+      [KCAL]: '160',
+      Barcode: '042100005264'
+    });
+    await app.press('Back');
+    await openScanner(app);
+    await app.press('Use saved food: Gum');
+    await saveEntry(app);
+    await expectKcal(app, 160);
+  });
+
   test('acceptance 5: offline, a scanned code is not found, and the form keeps it', async ({
     app,
     page,
@@ -121,7 +139,7 @@ test.describe('with the camera refused', () => {
     await expect(app.row(/^Crackers/)).toHaveCount(1);
   });
 
-  test('an imported product shows its credit, and leaves unknown nutrients empty', async ({
+  test('an imported product shows its credit wherever it is opened, and leaves unknown nutrients empty', async ({
     app,
     page
   }) => {
@@ -144,6 +162,18 @@ test.describe('with the camera refused', () => {
     await expect(app.field('Protein')).toHaveValue('');
     await saveEntry(app);
     await expectKcal(app, 139);
+
+    const later = page.getByRole('link', { name: /Open Food Facts.*ODbL/ });
+    await app.row(/^Cola/).click();
+    await expect(later).toBeVisible();
+    await app.press('Back');
+    await app.press('Add food');
+    await app.row(/^Cola/).click();
+    await expect(later).toBeVisible();
+    await saveEntry(app);
+    await app.press('Saved foods');
+    await app.row(/^Cola/).click();
+    await expect(later).toBeVisible();
   });
 
   test('a server that never answers counts as not found', async ({

@@ -56,3 +56,10 @@ export const addDrink = (app, Amount = '250') =>
 
 export const addSupplement = (app, Name = 'Iron', Dose = '14 mg') =>
   addIntake(app, 'Supplements', 'Add supplement', { Name, Dose });
+
+// Both taps reach the same button, however soon its screen closes.
+export const tapTwice = button =>
+  button.evaluate(element => {
+    element.click();
+    element.click();
+  });

@@ -1,5 +1,6 @@
 import { normalizeBarcode } from '@logbook/core/barcodes';
 import {
+  dayField,
   gramsField,
   kcal100Field,
   macro100Field,
@@ -9,7 +10,7 @@ import * as z from 'zod';
 import { t } from '@/i18n';
 import { typedNumber } from '@/lib/format/number.format';
 import { numberInput, optionalInput } from '@/lib/forms/input-rules';
-import { byNutrient, type Nutrients } from './food.utils';
+import { byNutrient, mealField, type Nutrients } from './food.utils';
 
 const macroInput = optionalInput(numberInput(macro100Field)).transform(
   grams => grams ?? 0
@@ -39,6 +40,8 @@ export const foodRules = portionRules.extend({
   name: nameField,
   barcode: optionalInput(barcodeInput)
 });
+
+export const entryRules = foodRules.extend({ date: dayField, meal: mealField });
 
 export type FoodTexts = z.input<typeof foodRules>;
 export type FoodValues = z.output<typeof foodRules>;

@@ -10,7 +10,7 @@ export const nutrition = {
   kcalUnit: 'kcal',
   grams: '{{amount}} g',
   gramsUnit: 'g',
-  macros: 'P {{protein}} · C {{carb}} · F {{fat}}',
+  macros: 'P\u00a0{{protein}} · C\u00a0{{carb}} · F\u00a0{{fat}}',
   nutrients: {
     protein: 'Protein',
     carb: 'Carbs',
@@ -86,6 +86,8 @@ export const nutrition = {
     lookUp: 'Look up',
     lookingUp: 'Looking up…',
     notFound: 'Product not found — enter manually',
+    credit:
+      'May contain data from Open Food Facts, available under the Open Database License (ODbL)',
     invalid: 'Enter the 8 to 14 digits under the bars.',
     asking: 'Allow the camera to scan a barcode. No picture is kept or sent.',
     allow: 'Allow camera',

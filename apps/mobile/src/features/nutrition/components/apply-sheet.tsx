@@ -79,7 +79,20 @@ export function ApplySheet({ schedule, foods, eater, onClose }: Props) {
           onPress={edit}
         />
       }
+      footer={
+        <>
+          {' '}
+          <ErrorLine error={failure} />
+          <Button
+            label={t('nutrition.schedules.apply')}
+            disabled={portions.length === 0}
+            onPress={apply}
+          />
+        </>
+      }
     >
+      <Text variant="strong">{dotted(eater.name, showDay(day, today))}</Text>
+      <MealField hideLabel value={meal} onChange={chosenMeal.set} />
       <RowCard>
         {portions.map(({ name, grams, kcal }, index) => (
           <ListRow
@@ -95,14 +108,6 @@ export function ApplySheet({ schedule, foods, eater, onClose }: Props) {
           {t('nutrition.schedules.leftOut', { count: leftOut })}
         </Text>
       )}
-      <Text variant="strong">{dotted(eater.name, showDay(day, today))}</Text>
-      <MealField hideLabel value={meal} onChange={chosenMeal.set} />
-      <ErrorLine error={failure} />
-      <Button
-        label={t('nutrition.schedules.apply')}
-        disabled={portions.length === 0}
-        onPress={apply}
-      />
     </Sheet>
   );
 }

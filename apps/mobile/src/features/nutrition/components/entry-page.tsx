@@ -11,10 +11,9 @@ import { showDay } from '@/lib/format/date.format';
 import { useToday } from '@/lib/time/use-now.hook';
 import { dotted } from '@/lib/utils/list.utils';
 import { SaveBar } from '@/sections/components/save-bar';
-import { portionRules } from '../food-input';
+import { portionRules, type entryRules } from '../food-input';
 import { portionOf, showKcal, showMacros, type Meal } from '../food.utils';
 import type { Eater } from '../hooks/use-eater.hook';
-import type { entryRules } from '../hooks/use-new-entry.hook';
 import { FoodFields, MealField } from './food-fields';
 
 type Values = z.input<typeof entryRules>;

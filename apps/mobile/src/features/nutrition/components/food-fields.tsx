@@ -1,11 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Bound } from '@/components/ui/field-frame';
 import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
 import { NumberField, TextField } from '@/components/ui/text-field';
+import { classes } from '@/lib/utils/classes.utils';
 import type { FoodTexts } from '../food-input';
 import { MACROS, MEALS, type Meal } from '../food.utils';
+
+/** The width, at normal text size, below which the calories' label would wrap beside the grams. */
+const SIDE_BY_SIDE = 280;
 
 interface Props {
   bind: (name: keyof FoodTexts) => Bound<string>;
@@ -17,21 +21,24 @@ interface Props {
 export function FoodFields({ bind, gramsLabel }: Props) {
   const { t } = useTranslation();
   const grams = t('nutrition.gramsUnit');
+  const { width, fontScale } = useWindowDimensions();
+  const isRoomy = width / fontScale >= SIDE_BY_SIDE;
+  const half = classes(isRoomy && 'flex-1');
 
   return (
     <View className="gap-4">
       <TextField label={t('common.name')} {...bind('name')} />
-      <View className="flex-row gap-3">
+      <View className={classes('gap-3', isRoomy && 'flex-row')}>
         <NumberField
           label={gramsLabel}
           unit={grams}
-          className="flex-1"
+          className={half}
           {...bind('grams')}
         />
         <NumberField
           label={t('nutrition.entry.kcal100')}
           unit={t('nutrition.kcalUnit')}
-          className="flex-1"
+          className={half}
           {...bind('kcal')}
         />
       </View>

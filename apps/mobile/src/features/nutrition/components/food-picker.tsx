@@ -8,35 +8,37 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { SearchField } from '@/components/ui/text-field';
 import { useOnce } from '@/components/ui/use-once.hook';
+import type { EntrySheetControl } from '@/features/logs/hooks/use-entry-sheet.hook';
 import type { Food } from '../food.utils';
 import { useFoods } from '../hooks/use-foods.hook';
 import { FoodRow, NoFoods } from './food-list';
 import { SavedFoodForm } from './saved-food-form';
 
 const MOST_SHOWN = 30;
+const CREATING = 'creating';
 
 interface Props {
+  control: EntrySheetControl;
   onPick: (food: Food) => void;
-  onClose: () => void;
 }
 
 /** A sheet in which one saved food is found, or made on the spot. */
-export function FoodPicker({ onPick, onClose }: Props) {
+export function FoodPicker({ control, onPick }: Props) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const [query, setQuery] = useState('');
-  const [creating, setCreating] = useState(false);
+  const creating = control.target?.variant === CREATING;
   const foods = useFoods(query) ?? [];
   const pick = useOnce(async (food: Food) => {
     onPick(food);
-    onClose();
+    control.close();
   });
 
   return (
     <Sheet
       open
       title={t(`nutrition.foods.${creating ? 'new' : 'choose'}`)}
-      onClose={onClose}
+      onClose={control.close}
     >
       {creating ? (
         <SavedFoodForm
@@ -44,7 +46,7 @@ export function FoodPicker({ onPick, onClose }: Props) {
           draftKey="nutrition/picked-food"
           name={query}
           onStored={onPick}
-          onSaved={onClose}
+          onSaved={control.close}
         />
       ) : (
         // A sheet fits its content, and would jump with every letter typed.
@@ -58,7 +60,7 @@ export function FoodPicker({ onPick, onClose }: Props) {
             look="outlined"
             icon={Plus}
             label={t('nutrition.foods.add')}
-            onPress={() => setCreating(true)}
+            onPress={() => control.add(CREATING)}
           />
           {foods.length === 0 && <NoFoods query={query} />}
           <RowCard>

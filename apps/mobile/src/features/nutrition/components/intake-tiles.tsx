@@ -35,20 +35,23 @@ function Tile({ part, subjectId, day, read, show }: TileProps) {
   );
 
   return (
-    <Tappable
-      className="flex-1 gap-1 rounded-lg border border-hairline bg-surface px-4 py-3"
-      onPress={() => router.navigate(`/nutrition/${part.route}` as Href)}
-    >
-      <View className="flex-row items-center gap-1.5">
-        <Icon as={part.icon} tone="ember" size={16} />
-        <Text variant="label" tone="soft" numberOfLines={1} className="shrink">
-          {part.title()}
+    // Half of the row, or all of it when large text needs more.
+    <View className="min-w-[49.9%] grow p-1.5">
+      <Tappable
+        className="gap-1 rounded-lg border border-hairline bg-surface py-3 pl-4 pr-1"
+        onPress={() => router.navigate(`/nutrition/${part.route}` as Href)}
+      >
+        <View className="flex-row items-center gap-1.5">
+          <Icon as={part.icon} tone="ember" size={16} />
+          <Text variant="label" tone="soft">
+            {part.title()}
+          </Text>
+        </View>
+        <Text variant="title" tabular>
+          {total === undefined ? ' ' : show(total)}
         </Text>
-      </View>
-      <Text variant="title" tabular>
-        {total === undefined ? ' ' : show(total)}
-      </Text>
-    </Tappable>
+      </Tappable>
+    </View>
   );
 }
 
@@ -61,7 +64,7 @@ export function IntakeTiles(props: Day) {
   if (!drinks && !supplements) return null;
 
   return (
-    <View className="flex-row gap-3">
+    <View className="-m-1.5 flex-row flex-wrap">
       {drinks && (
         <Tile
           {...props}

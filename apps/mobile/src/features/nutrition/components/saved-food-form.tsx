@@ -7,7 +7,9 @@ import { useDraftForm } from '@/sections/hooks/use-draft-form.hook';
 import { foodRules, foodTexts } from '../food-input';
 import { saveFood } from '../food.repository';
 import { per100OfFood, type Food } from '../food.utils';
+import { usePinnedField } from '../hooks/use-pinned-field.hook';
 import { BarcodeField, FoodFields } from './food-fields';
+import { ProductCredit } from './product-credit';
 
 interface Props extends EntryForm<'Food'> {
   /** What a new food's name starts as. */
@@ -24,6 +26,7 @@ export function SavedFoodForm({
 }: Props) {
   const { t } = useTranslation();
   const { write } = useLogbook();
+  usePinnedField(draftKey, 'name', entry ? null : name);
   const form = useDraftForm({
     key: draftKey,
     initial: foodTexts(
@@ -40,6 +43,7 @@ export function SavedFoodForm({
     <>
       <FoodFields bind={form.bind} gramsLabel={t('nutrition.foods.serving')} />
       <BarcodeField {...form.bind('barcode')} />
+      {!!entry?.barcode && <ProductCredit />}
       {entry && (
         <Text variant="small" tone="soft">
           {t('nutrition.foods.pastStays')}

@@ -15,9 +15,10 @@ export interface Eater {
 /** Me, then the people unless they are hidden. Undefined while they load. */
 export function useEaters(): Eater[] | undefined {
   const { t } = useTranslation();
-  const people = useSubjects('person');
+  const showsPeople = useIsVisible(peoplePart);
+  const people = useSubjects(showsPeople ? 'person' : null);
   const me = { id: ME, name: t('nutrition.me') };
-  return useIsVisible(peoplePart) ? people && [me, ...people] : [me];
+  return showsPeople ? people && [me, ...people] : [me];
 }
 
 /** Whose log is in view: the one chosen last, or Me while that person is hidden or gone. */

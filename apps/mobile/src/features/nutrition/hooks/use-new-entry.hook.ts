@@ -1,18 +1,16 @@
-import { dayField } from '@logbook/core/fields';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
 import * as z from 'zod';
 import { useLogbook } from '@/db/use-logbook.hook';
 import { useStored } from '@/lib/storage/stored-value';
 import { draftAt, useDraftForm } from '@/sections/hooks/use-draft-form.hook';
 import { remembered } from '@/sections/remembered';
-import { foodRules, foodTexts } from '../food-input';
+import { entryRules, foodTexts } from '../food-input';
 import { originOf, prefillSchema, type Prefill } from '../food-prefill';
 import { logFood } from '../food.repository';
-import { mealField, type Food } from '../food.utils';
+import type { Food } from '../food.utils';
+import { usePinnedField } from './use-pinned-field.hook';
 import { chosenMeal, returnToDay, useViewedDay } from './use-viewed-day.hook';
 
-export const entryRules = foodRules.extend({ date: dayField, meal: mealField });
 const rules = entryRules.extend({ keep: z.boolean() });
 
 // Kept for each person, so that a half-filled entry is never saved to another.
@@ -53,12 +51,7 @@ export function useNewEntry(
   const { write } = useLogbook();
   const { day } = useViewedDay();
   const key = draftKeyOf(subjectId, prefill);
-  const draft = useStored(draftAt(key));
-
-  // A half-filled entry keeps its date, though the day in view returns to today.
-  useEffect(() => {
-    if (draft && !draft.date) draftAt(key).set({ ...draft, date: day });
-  }, [draft, key, day]);
+  usePinnedField(key, 'date', day);
 
   const form = useDraftForm({
     key,

@@ -6,11 +6,11 @@ import { useDeleteWithUndo } from '@/features/logs/hooks/use-delete-with-undo.ho
 import { Gone } from '@/sections/components/gone';
 import { useDraftForm } from '@/sections/hooks/use-draft-form.hook';
 import { EntryPage } from '../components/entry-page';
-import { foodTexts } from '../food-input';
+import { ProductCredit, SavedFoodCredit } from '../components/product-credit';
+import { entryRules, foodTexts } from '../food-input';
 import { changeLog } from '../food.repository';
 import { per100OfLog, type FoodLog } from '../food.utils';
 import { useEaters, type Eater } from '../hooks/use-eater.hook';
-import { entryRules } from '../hooks/use-new-entry.hook';
 import { returnToDay } from '../hooks/use-viewed-day.hook';
 
 function EditEntry({ log, eater }: { log: FoodLog; eater: Eater }) {
@@ -41,7 +41,13 @@ function EditEntry({ log, eater }: { log: FoodLog; eater: Eater }) {
       eater={eater}
       form={form}
       actions={<DeleteButton onPress={remove} />}
-    />
+    >
+      {log.source === 'barcode' ? (
+        <ProductCredit />
+      ) : (
+        <SavedFoodCredit foodId={log.foodId} />
+      )}
+    </EntryPage>
   );
 }
 

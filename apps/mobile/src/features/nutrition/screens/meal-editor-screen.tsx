@@ -1,28 +1,26 @@
 import { nameField } from '@logbook/core/fields';
 import { LIST_LENGTH } from '@logbook/core/records';
-import { useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { Button } from '@/components/ui/button';
 import { Group, RowCard } from '@/components/ui/card';
-import { DeleteButton } from '@/components/ui/delete-button';
 import { ErrorLine } from '@/components/ui/field-frame';
-import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { TextField } from '@/components/ui/text-field';
-import { useLogbook, useRecord } from '@/db/use-logbook.hook';
-import { useDeleteWithUndo } from '@/features/logs/hooks/use-delete-with-undo.hook';
+import { useLogbook } from '@/db/use-logbook.hook';
+import {
+  EditedRecord,
+  NEW_ID,
+  type EditorProps
+} from '@/features/logs/components/edited-record';
+import { EditorScreen } from '@/features/logs/components/editor-screen';
+import { useEntrySheet } from '@/features/logs/hooks/use-entry-sheet.hook';
 import { typedNumber } from '@/lib/format/number.format';
 import { useCloseScreen } from '@/lib/platform/use-close-screen.hook';
-import { Gone } from '@/sections/components/gone';
-import { SaveBar } from '@/sections/components/save-bar';
 import { useDraftForm } from '@/sections/hooks/use-draft-form.hook';
 import { FoodPicker } from '../components/food-picker';
 import { MealItemRow } from '../components/meal-item-row';
 import { gramsInput } from '../food-input';
-import type { Food, MealSchedule } from '../food.utils';
 import { useFoods } from '../hooks/use-foods.hook';
 
 const rules = z.object({
@@ -33,19 +31,14 @@ const rules = z.object({
     .max(LIST_LENGTH)
 });
 
-function MealEditor({
-  schedule,
-  foods
-}: {
-  schedule: MealSchedule | null;
-  foods: Food[];
-}) {
+function MealEditor({ record: schedule }: EditorProps<'MealSchedule'>) {
   const { t } = useTranslation();
   const { write } = useLogbook();
-  const deleteWithUndo = useDeleteWithUndo();
-  const [picking, setPicking] = useState(false);
+  const foods = useFoods();
+  const key = `nutrition/schedule/${schedule?.id ?? NEW_ID}` as const;
+  const picker = useEntrySheet(`${key}/picker`);
   const form = useDraftForm({
-    key: `nutrition/schedule/${schedule?.id ?? 'new'}`,
+    key,
     initial: {
       name: schedule?.name ?? '',
       items: (schedule?.items ?? []).map(item => ({
@@ -59,23 +52,16 @@ function MealEditor({
     onSaved: useCloseScreen()
   });
   const { value: items, onChange: setItems, error } = form.bind('items');
-
-  function remove(id: string) {
-    form.discard();
-    deleteWithUndo(
-      tx => tx.remove('MealSchedule', [id]),
-      t('nutrition.schedules.deleted')
-    );
-  }
+  if (!foods) return null;
 
   return (
-    <Screen
-      back
+    <EditorScreen
+      type="MealSchedule"
+      id={schedule?.id}
       title={t(`nutrition.schedules.${schedule ? 'edit' : 'new'}`)}
-      actions={schedule && <DeleteButton onPress={() => remove(schedule.id)} />}
-      footer={<SaveBar pinned form={form} />}
+      deletedMessage={t('nutrition.schedules.deleted')}
+      form={form}
     >
-      <TextField label={t('common.name')} {...form.bind('name')} />
       <Group title={t('nutrition.schedules.foods')}>
         <RowCard>
           {items.length === 0 && (
@@ -104,31 +90,23 @@ function MealEditor({
             icon={Plus}
             label={t('nutrition.entry.add')}
             className="justify-start"
-            onPress={() => setPicking(true)}
+            onPress={picker.add}
           />
         </RowCard>
         <ErrorLine error={error} />
       </Group>
-      {picking && (
+      {picker.target && (
         <FoodPicker
+          control={picker}
           onPick={({ id, servingG }) =>
             setItems([...items, { foodId: id, grams: typedNumber(servingG) }])
           }
-          onClose={() => setPicking(false)}
         />
       )}
-    </Screen>
+    </EditorScreen>
   );
 }
 
 export function MealEditorScreen() {
-  const { id } = useLocalSearchParams<{ id?: string }>();
-  const schedule = useRecord('MealSchedule', id ?? null);
-  const foods = useFoods();
-  if (schedule === undefined || !foods) return null;
-  return id && !schedule ? (
-    <Gone />
-  ) : (
-    <MealEditor schedule={schedule} foods={foods} />
-  );
+  return <EditedRecord type="MealSchedule" editor={MealEditor} />;
 }

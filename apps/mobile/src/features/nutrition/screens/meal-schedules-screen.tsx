@@ -9,6 +9,7 @@ import { EmptyHint } from '@/components/ui/empty-hint';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { useRead } from '@/db/use-logbook.hook';
+import { NEW_ID } from '@/features/logs/components/edited-record';
 import { ApplySheet } from '../components/apply-sheet';
 import { listMealSchedules } from '../food.repository';
 import { portionsOf, showKcal, totalOf } from '../food.utils';
@@ -35,7 +36,7 @@ export function MealSchedulesScreen() {
         <Button
           icon={Plus}
           label={t('nutrition.schedules.add')}
-          onPress={() => router.navigate('/nutrition/meals/new')}
+          onPress={() => router.navigate(`/nutrition/meals/${NEW_ID}`)}
         />
       }
     >

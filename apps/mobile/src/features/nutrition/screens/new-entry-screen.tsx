@@ -1,15 +1,13 @@
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
-import { Toggle } from '@/components/ui/toggle';
+import { ToggleField } from '@/components/ui/toggle-row';
 import { AiNotice } from '@/features/ai/components/ai-notice';
 import { useStored } from '@/lib/storage/stored-value';
 import { EntryPage } from '../components/entry-page';
 import { BarcodeField } from '../components/food-fields';
+import { ProductCredit, SavedFoodCredit } from '../components/product-credit';
 import { prefillFromFood } from '../food-prefill';
 import { foodWithBarcode, type Food } from '../food.utils';
 import { useEater, type Eater } from '../hooks/use-eater.hook';
@@ -26,8 +24,9 @@ function NewEntry({ eater, foods }: { eater: Eater; foods: Food[] }) {
   const { barcode, credit } = prefill;
   const sameCode = foodWithBarcode(foods, barcode ?? '');
   const form = useNewEntry(eater.id, prefill, sameCode);
-  const keepLabel = t(`nutrition.entry.${sameCode ? 'replace' : 'keep'}`);
 
+  // First if nothing was found, since it may have been misread; otherwise last.
+  const barcodeField = !!barcode && <BarcodeField {...form.bind('barcode')} />;
   const scanResult = !!barcode && (
     <>
       {!prefill.per100 && (
@@ -49,18 +48,8 @@ function NewEntry({ eater, foods }: { eater: Eater; foods: Food[] }) {
           }
         />
       )}
-      <BarcodeField {...form.bind('barcode')} />
-      {credit && (
-        <Tappable
-          role="link"
-          className="-my-2 min-h-11 justify-center"
-          onPress={() => void openURL(credit.url)}
-        >
-          <Text variant="small" tone="soft" className="underline">
-            {credit.text}
-          </Text>
-        </Tappable>
-      )}
+      {!prefill.per100 && barcodeField}
+      {credit && <ProductCredit credit={credit} />}
     </>
   );
 
@@ -71,13 +60,14 @@ function NewEntry({ eater, foods }: { eater: Eater; foods: Food[] }) {
       form={form}
       lead={prefill.source === 'ai' ? <AiNotice /> : scanResult}
     >
-      {!prefill.foodId && (
-        <View className="flex-row items-center">
-          <Text className="flex-1 font-medium" aria-hidden>
-            {keepLabel}
-          </Text>
-          <Toggle label={keepLabel} {...form.bind('keep')} />
-        </View>
+      {prefill.per100 && barcodeField}
+      {prefill.foodId ? (
+        <SavedFoodCredit foodId={prefill.foodId} />
+      ) : (
+        <ToggleField
+          label={t(`nutrition.entry.${sameCode ? 'replace' : 'keep'}`)}
+          {...form.bind('keep')}
+        />
       )}
     </EntryPage>
   );

@@ -12,9 +12,10 @@ import {
   type Subject
 } from '../subject.repository';
 
-export const useSubjects = (kind: Subject['kind']) =>
-  useRead({ key: ['subjects', kind], topics: ['Subject'] }, db =>
-    listSubjects(db, kind)
+/** The babies or the people. With no kind there are none, and nothing is read. */
+export const useSubjects = (kind: Subject['kind'] | null) =>
+  useRead({ key: ['subjects', kind], topics: ['Subject'] }, async db =>
+    kind ? listSubjects(db, kind) : []
   );
 
 /** Deletes a baby or person and all their logs, or leaves someone else's, after asking. */
