@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
+import { prepared } from '../db/prepared';
 import { tokens } from './auth.schema';
 
 const idleLimit = sql`now() - interval '365 days'`;
@@ -14,21 +15,30 @@ export async function issueToken(db: Database, userId: string) {
   return token;
 }
 
-/** The user of a live token. Using a token renews it, with at most one write a day. */
-export async function userIdOfToken(db: Database, token: string) {
-  const isThisToken = eq(tokens.hash, hashOf(token));
-  const [found] = await db
+const liveTokenQuery = prepared('live_token', db =>
+  db
     .select({
       userId: tokens.userId,
       isDue: sql<boolean>`${tokens.usedAt} < now() - interval '1 day'`
     })
     .from(tokens)
-    .where(and(isThisToken, gt(tokens.usedAt, idleLimit)));
+    .where(
+      and(
+        eq(tokens.hash, sql.placeholder('hash')),
+        gt(tokens.usedAt, idleLimit)
+      )
+    )
+);
+
+/** The user of a live token. Using a token renews it, with at most one write a day. */
+export async function userIdOfToken(db: Database, token: string) {
+  const hash = hashOf(token);
+  const [found] = await liveTokenQuery(db).execute({ hash });
   if (found?.isDue) {
     await db
       .update(tokens)
       .set({ usedAt: sql`now()` })
-      .where(isThisToken);
+      .where(eq(tokens.hash, hash));
   }
   return found?.userId;
 }

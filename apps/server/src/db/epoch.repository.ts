@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Database } from './database';
 import { epoch } from './epoch.schema';
+import { prepared } from './prepared';
 
 export const ensureEpoch = (db: Database) =>
   db.insert(epoch).values({}).onConflictDoNothing();
@@ -8,8 +9,10 @@ export const ensureEpoch = (db: Database) =>
 export const startNewEpoch = (db: Database) =>
   db.update(epoch).set({ id: randomUUID(), lostAt: new Date() });
 
+const epochQuery = prepared('epoch', db => db.select().from(epoch));
+
 export async function readEpoch(db: Database) {
-  const [row] = await db.select().from(epoch);
+  const [row] = await epochQuery(db).execute();
   if (!row) throw new Error('The epoch is missing.');
   return row;
 }

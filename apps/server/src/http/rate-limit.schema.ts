@@ -1,5 +1,6 @@
 import { index, integer, pgTable, text, timestamp } from 'drizzle-orm/pg-core';
 
+/** A migration makes this table unlogged, which Drizzle cannot declare. */
 export const rateLimits = pgTable(
   'rate_limits',
   {

@@ -2,6 +2,7 @@ import type { ScopeState, SyncRequest, SyncResponse } from '@logbook/core/sync';
 import { ACCOUNT_SCOPE } from '@logbook/core/versions';
 import type { Database } from '../db/database';
 import { readEpoch } from '../db/epoch.repository';
+import { meanwhile } from '../db/meanwhile';
 import { refuseAll, sortChanges, startsScope } from './change';
 import { readCursors, writeCursor } from './cursor';
 import { readChanges, wholePage } from './record.repository';
@@ -20,13 +21,17 @@ export async function exchange(
   userId: string,
   request: SyncRequest
 ) {
-  const epoch = await readEpoch(db);
-  let scopes = await reachableScopes(db, userId);
+  const [epoch, reachable, sorted] = await Promise.all([
+    readEpoch(db),
+    reachableScopes(db, userId),
+    meanwhile(() => sortChanges(request.changes))
+  ]);
+  let scopes = reachable;
   const { positions, ended, resend } = readCursors(request.cursors, scopes, {
     epochId: epoch.id,
     userId
   });
-  const { byScope, refused } = sortChanges(resend ? [] : request.changes);
+  const { byScope, refused } = resend ? sortChanges([]) : sorted;
 
   const started = [...byScope].filter(([, changes]) =>
     startsScope(changes, userId)

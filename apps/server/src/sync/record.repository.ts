@@ -24,10 +24,10 @@ export async function findStored(tx: Database, scopeId: number, ids: string[]) {
 const replaceStored = sql`on conflict (scope_id, id) do update
   set position = excluded.position, updated_at = excluded.updated_at, body = excluded.body`;
 
-/** Stores rows at the positions that follow `counter`. */
+/** Stores rows at the positions that follow `counter`, and with them the scope's new state. */
 export const storeRows = (
   tx: Database,
-  { id, counter }: Scope,
+  { id, counter, isLive }: Scope,
   rows: Row[],
   areAllNew: boolean
 ) => {
@@ -37,6 +37,9 @@ export const storeRows = (
       type
     );
   return tx.execute(sql`
+    with raised as (
+      update ${scopes} set counter = ${counter + rows.length}, is_live = ${isLive} where id = ${id}
+    )
     insert into ${records} (scope_id, position, id, type, updated_at, author_id, body)
     select ${id}, ${counter}::bigint + place, id, type, updated_at, author_id, body
     from unnest(

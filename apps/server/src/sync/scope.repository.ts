@@ -1,38 +1,46 @@
 import type { User } from '@logbook/core/accounts';
 import { ACCOUNT_SCOPE } from '@logbook/core/versions';
-import { eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { eq, inArray, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { users } from '../auth/auth.schema';
 import type { Database } from '../db/database';
+import { prepared } from '../db/prepared';
 import { shares } from '../shares/share.schema';
 import { authors, scopes } from './sync.schema';
 
 export type Scope = typeof scopes.$inferSelect;
 
-const ownedOrJoinedBy = (userId: string) => sql`
+const ownedOrJoinedBy = (userId: string | Placeholder) => sql`
   select id from ${scopes} where owner_id = ${userId}
   union all
   select scope_id from ${shares} where member_id = ${userId} and status = 'active'`;
 
 const isAmong = (ids: SQL) => sql`${scopes.id} = any(array(${ids}))`;
 
-/** The scopes that an account can reach, by name. */
-export async function reachableScopes(db: Database, userId: string) {
-  const rows = await db
-    .select({
-      scope: scopes,
-      owner: { id: users.id, email: users.email },
-      authors: sql<User[]>`(
+const reachableQuery = prepared('reachable_scopes', db => {
+  const userId = sql.placeholder('userId');
+  return (
+    db
+      .select({
+        scope: scopes,
+        owner: { id: users.id, email: users.email },
+        authors: sql<User[]>`(
         select coalesce(json_agg(json_build_object('id', u.id, 'email', u.email) order by u.email), '[]')
         from ${authors} a join ${users} u on u.id = a.user_id where a.scope_id = ${scopes.id})`,
-      members: sql<User[]>`(
+        members: sql<User[]>`(
         select coalesce(json_agg(json_build_object('id', member_id, 'email', s.email) order by s.email), '[]')
         from ${shares} s where scope_id = ${scopes.id} and status = 'active' and ${scopes.ownerId} = ${userId})`
-    })
-    .from(scopes)
-    .innerJoin(users, eq(users.id, scopes.ownerId))
-    .where(isAmong(ownedOrJoinedBy(userId)))
-    // Last wins in the map: a joined subject hides the account's own deleted copy of it.
-    .orderBy(sql`${scopes.ownerId} <> ${userId}`, scopes.id);
+      })
+      .from(scopes)
+      .innerJoin(users, eq(users.id, scopes.ownerId))
+      .where(isAmong(ownedOrJoinedBy(userId)))
+      // Last wins in the map: a joined subject hides the account's own deleted copy of it.
+      .orderBy(sql`${scopes.ownerId} <> ${userId}`, scopes.id)
+  );
+});
+
+/** The scopes that an account can reach, by name. */
+export async function reachableScopes(db: Database, userId: string) {
+  const rows = await reachableQuery(db).execute({ userId });
   return new Map(
     rows.map(({ scope, ...people }) => [scope.name, { ...scope, ...people }])
   );
@@ -63,12 +71,6 @@ export const lockScopesTouchedBy = (tx: Database, userId: string) =>
     isAmong(sql`${ownedOrJoinedBy(userId)}
       union all select scope_id from ${authors} where user_id = ${userId}`)
   );
-
-export const updateScope = (
-  tx: Database,
-  id: number,
-  state: Pick<Scope, 'counter' | 'isLive'>
-) => tx.update(scopes).set(state).where(eq(scopes.id, id));
 
 export const addAuthors = (tx: Database, scopeId: number, userIds: string[]) =>
   tx

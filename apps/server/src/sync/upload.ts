@@ -4,6 +4,7 @@ import { ACCOUNT_SCOPE } from '@logbook/core/versions';
 import { inArray } from 'drizzle-orm';
 import { users } from '../auth/auth.schema';
 import type { Database } from '../db/database';
+import { meanwhile } from '../db/meanwhile';
 import { endSharesOf, isMember } from '../shares/share.repository';
 import { refuseAll, type Change } from './change';
 import { mergeScope, type Writer } from './merge';
@@ -13,12 +14,7 @@ import {
   repeatRecords,
   storeRows
 } from './record.repository';
-import {
-  addAuthors,
-  lockScopes,
-  updateScope,
-  type Scope
-} from './scope.repository';
+import { addAuthors, lockScopes, type Scope } from './scope.repository';
 
 export interface Upload {
   userId: string;
@@ -73,20 +69,19 @@ async function writeScope(
   changes: Change[],
   writer: Writer
 ) {
-  const stored = await findStored(
-    tx,
-    scope.id,
-    changes.map(({ record }) => record.id)
-  );
-  const outcome = mergeScope(scope, stored, changes, writer);
+  const ids = changes.map(({ record }) => record.id);
+  // Most pages hold only new records, so that case is merged while the database checks it.
+  const [stored, ifAllNew] = await Promise.all([
+    findStored(tx, scope.id, ids),
+    meanwhile(() => mergeScope(scope, new Map(), changes, writer))
+  ]);
+  const outcome = stored.size
+    ? mergeScope(scope, stored, changes, writer)
+    : ifAllNew;
   const { rows, isLive, repeat, deletedAt } = outcome;
 
   if (rows.length) {
-    await storeRows(tx, scope, rows, stored.size === 0);
-    await updateScope(tx, scope.id, {
-      isLive,
-      counter: scope.counter + rows.length
-    });
+    await storeRows(tx, { ...scope, isLive }, rows, stored.size === 0);
   }
   const authorIds = new Set(rows.flatMap(row => row.authorId ?? []));
   if (authorIds.size && scope.name !== ACCOUNT_SCOPE) {
