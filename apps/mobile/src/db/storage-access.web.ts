@@ -1,8 +1,15 @@
 import type * as Native from './storage-access';
 
-// The browser's file system has no shared memory, so its WAL needs an exclusive lock.
-export const FILE_PRAGMAS: string =
-  'pragma locking_mode = exclusive; pragma journal_mode = wal; pragma secure_delete = on; pragma cache_size = -65536;';
+export const FILE_PRAGMAS: string = [
+  // The browser's file system has no shared memory, so a WAL needs this before any read.
+  'pragma locking_mode = exclusive',
+  // Each call to it is slow, so there should be few.
+  'pragma page_size = 16384',
+  'pragma cache_size = -65536',
+  'pragma temp_store = memory',
+  'pragma journal_mode = wal',
+  'pragma secure_delete = on'
+].join('; ');
 
 const LOCK_NAME = 'logbook';
 // After a reload, the old page takes a moment to let go.

@@ -3,7 +3,7 @@ import { groupBy, inChunks } from '@/lib/utils/list.utils';
 import type { RunSql, SqlValue } from './connection.types';
 import { tableCodecs } from './table-codec';
 
-const ROWS_PER_STATEMENT = 250;
+const ROWS_PER_STATEMENT = 500;
 const IN_LEDGER = new Set(['id', 'updatedAt', 'deleted']);
 const LISTED_IDS = 'id in (select value from json_each(?))';
 
@@ -20,16 +20,30 @@ export interface StoreOptions {
   backdated?: boolean;
 }
 
+/**
+ * Handing a value to the driver costs more than storing it, so a row goes as one
+ * JSON text. The fractions at `apart` go beside it, since SQLite's JSON may round them.
+ */
 async function insertRows(
   run: RunSql,
   head: string,
   rows: SqlValue[][],
-  tail = ''
+  { apart = [], tail = '' }: { apart?: number[]; tail?: string }
 ) {
-  const slots = `(${rows[0]?.map(() => '?').join()})`;
+  const slots = `(${['jsonb(?)', ...apart.map(() => '?')].join()})`;
+  const selection = rows[0]?.map((_, at) =>
+    apart.includes(at) ? `column${apart.indexOf(at) + 2}` : `column1 ->> ${at}`
+  );
   for (const chunk of inChunks(rows, ROWS_PER_STATEMENT)) {
     const values = chunk.map(() => slots).join();
-    await run(`${head} values ${values} ${tail}`, chunk.flat());
+    // Without a `where`, SQLite would read the `on` of an upsert as a join's.
+    await run(
+      `${head} select ${selection?.join()} from (values ${values}) where true ${tail}`,
+      chunk.flatMap(row => [
+        JSON.stringify(row),
+        ...apart.map(at => row[at] ?? null)
+      ])
+    );
   }
 }
 
@@ -68,7 +82,8 @@ export async function storeVersions(
       await insertRows(
         run,
         `insert or replace into ${codec.table} (${codec.columns.join()})`,
-        records.filter(record => !record.deleted).map(codec.encode)
+        records.filter(record => !record.deleted).map(codec.encode),
+        { apart: codec.decimals }
       );
     }
     await insertRows(
@@ -84,7 +99,7 @@ export async function storeVersions(
         backdated ? Math.min(now, Date.parse(record.createdAt)) : now,
         leftoverJson(record, record.deleted ? undefined : codec?.fields)
       ]),
-      LEDGER_UPSERT
+      { tail: LEDGER_UPSERT }
     );
   }
 }
