@@ -1,0 +1,58 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { PGlite } from '@electric-sql/pglite';
+import pg from 'pg';
+import { describe, expect, inject, onTestFinished, test } from 'vitest';
+import { readConfig } from '../src/config';
+import { startServer } from '../src/server';
+import { deviceOf, feed, httpApi, PASSWORD } from './support/devices';
+import { STORES } from './support/test-server';
+
+// A dump for each release, of a database that it wrote. The files never change.
+const FROZEN = join(import.meta.dirname, 'frozen');
+const EMPTY =
+  'drop schema if exists public, drizzle cascade; create schema public;';
+
+const LOADERS = {
+  async PGlite({ DATA_DIR }, sql) {
+    const client = await PGlite.create(join(DATA_DIR, 'database'));
+    await client.exec(sql).finally(() => client.close());
+  },
+  async PostgreSQL({ DATABASE_URL }, sql) {
+    const client = new pg.Client(DATABASE_URL);
+    await client.connect();
+    await client.query(sql).finally(() => client.end());
+  }
+};
+
+describe.each(readdirSync(FROZEN))('the database in %s', dump => {
+  for (const [name, load] of Object.entries(LOADERS)) {
+    const isMissing = name === 'PostgreSQL' && !inject('postgresUrl');
+    test.skipIf(isMissing)(`opens whole on ${name}`, async () => {
+      const { env, drop } = await STORES[name]();
+      onTestFinished(drop);
+      await load(env, EMPTY + readFileSync(join(FROZEN, dump), 'utf8'));
+      const server = await startServer(readConfig({ ...env, PORT: '0' }));
+      onTestFinished(server.stop);
+
+      const apiFor = token => httpApi(server.url, token);
+      const signIn = async email =>
+        deviceOf(apiFor, await apiFor().login({ email, password: PASSWORD }));
+      const owner = await signIn('owner@example.com');
+      const member = await signIn('member@example.com');
+
+      const held = [...(await owner.download()).values()];
+      expect(held).toMatchObject([
+        { name: 'Zoë' },
+        { ml: 120, authorId: member.user.id },
+        { kg: 70.5 },
+        { deleted: true }
+      ]);
+      const next = feed({ scope: held[0].id });
+      expect(await member.reasonsFor(next)).toEqual([]);
+      expect((await owner.send()).changes).toMatchObject([
+        { record: { id: next.record.id } }
+      ]);
+    });
+  }
+});
