@@ -1,5 +1,6 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type ServerResponse } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { INSTRUCTIONS } from '../../src/ai/instructions';
 
@@ -32,12 +33,16 @@ export const MOCK_ANSWERS = {
   coach: 'Start with two short sessions a week.'
 };
 
-const send = (response, status, body) =>
+const send = (response: ServerResponse, status: number, body: object) =>
   response
     .writeHead(status, { 'content-type': 'application/json' })
     .end(JSON.stringify(body));
 
-const complete = (response, message, finish_reason = 'stop') =>
+const complete = (
+  response: ServerResponse,
+  message: object,
+  finish_reason = 'stop'
+) =>
   send(response, 200, {
     object: 'chat.completion',
     model: MOCK_MODEL,
@@ -48,7 +53,10 @@ const complete = (response, message, finish_reason = 'stop') =>
 
 // The user's text picks one by starting with its name in brackets, as in
 // "[stall] rice". No state is kept, so tests that run at once can share a mock.
-const BEHAVIOURS = {
+const BEHAVIOURS: Record<
+  string,
+  (response: ServerResponse, rest: string) => unknown
+> = {
   say: (response, rest) => complete(response, { content: rest }),
   nonsense: response => complete(response, { content: 'Purple monkey {' }),
   refuse: response => complete(response, { content: null, refusal: 'No.' }),
@@ -69,19 +77,21 @@ const BEHAVIOURS = {
  * that select it, and `requests` all that it has been sent.
  */
 export async function startAiProvider(port = 0) {
-  const requests = [];
+  const requests: object[] = [];
   const server = createServer(async (request, response) => {
     if (request.url !== '/v1/chat/completions') return send(response, 404, {});
-    const body = await json(request);
+    const body = (await json(request)) as { messages: { content: string }[] };
+    const texts = body.messages.map(({ content }) => content);
     requests.push({ headers: request.headers, body });
 
-    const [, name, rest] =
-      /^\[(\w+)\] ?(.*)/s.exec(body.messages.at(-1).content) ?? [];
-    if (name) return BEHAVIOURS[name](response, rest);
-    const [assistant] = Object.entries(INSTRUCTIONS).find(
-      ([, text]) => text === body.messages[0].content
-    );
-    const answer = MOCK_ANSWERS[assistant];
+    const [, name, rest = ''] =
+      /^\[(\w+)\] ?(.*)/s.exec(texts.at(-1) ?? '') ?? [];
+    if (name) return BEHAVIOURS[name]?.(response, rest);
+    const [, answer] =
+      Object.entries(MOCK_ANSWERS).find(
+        ([assistant]) =>
+          INSTRUCTIONS[assistant as keyof typeof INSTRUCTIONS] === texts[0]
+      ) ?? [];
     complete(response, {
       content: typeof answer === 'string' ? answer : JSON.stringify(answer)
     });
@@ -91,7 +101,7 @@ export async function startAiProvider(port = 0) {
   return {
     requests,
     env: {
-      AI_BASE_URL: `http://127.0.0.1:${server.address().port}/v1`,
+      AI_BASE_URL: `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`,
       AI_MODEL: MOCK_MODEL,
       AI_API_KEY: 'mock-key'
     },
