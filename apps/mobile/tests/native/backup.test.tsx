@@ -1,5 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { followUp } from '@/features/backup/follow-up';
 import { mmkvContents } from '../support/mmkv';
@@ -50,6 +50,15 @@ test('a backup goes to the share sheet, and first run on a new phone restores it
   await settle();
   expect(screen.getByText('Bottle · 120 ml')).toBeOnTheScreen();
   expect(mockFiles.has('picked')).toBe(false);
+});
+
+test('an export ends though the share sheet never answers', async () => {
+  shareAsync.mockReturnValueOnce(new Promise(() => {}));
+  await fillPhone();
+  await launch('/settings/data');
+  await press('button', 'Export backup');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(screen.getByRole('button', { name: 'Export backup' })).toBeEnabled();
 });
 
 test('a section is erased from its sheet', async () => {

@@ -7,6 +7,8 @@ const KINDS = {
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' }
 };
 
+const SHARE_FAILS_WITHIN_MS = 1000;
+
 export interface PickedFile {
   name: string;
   size: number;
@@ -28,7 +30,11 @@ export async function saveFile(
   const file = new File(folder, `${name}.${kind}`);
   file.create();
   await fill(text => file.write(text, { append: true }));
-  await shareAsync(file.uri, KINDS[kind]);
+  // iOS never answers if the user picks an app and then cancels there. A failure comes at once.
+  await Promise.race([
+    shareAsync(file.uri, KINDS[kind]),
+    new Promise(resolve => setTimeout(resolve, SHARE_FAILS_WITHIN_MS))
+  ]);
 }
 
 /** Lets the user choose a file of any type: mail and cloud drives often mislabel JSON. */
