@@ -44,7 +44,9 @@ export async function dropSignIn() {
 
 /** Signs out at once, also offline. A token that the server never hears of lapses unused. */
 export async function signOut(account: Account) {
-  const endpoint = { server: account.server, token: await tokenOf(account) };
+  // Android's keystore can fail to decrypt, and signing in anew is the way out of that.
+  const token = await tokenOf(account).catch(() => null);
+  const endpoint = { server: account.server, token };
   await dropSignIn();
   createApi(call => request(endpoint, call))
     .logout()

@@ -1,6 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+import { signedInAccount } from '@/sync/account.store';
 import { createMemoryServer } from '../support/memory-api';
 import { mmkvContents } from '../support/mmkv';
 import { SAMPLE_IDS } from '../support/samples';
@@ -51,4 +52,20 @@ test('a phone keeps its token in the keychain, and syncs when pulled down', asyn
   );
   await settle();
   expect(screen.getByText('Bottle · 95 ml')).toBeOnTheScreen();
+});
+
+test('a keychain that cannot be read does not stop signing out', async () => {
+  const get = jest.spyOn(mockKeychain, 'get').mockImplementation(() => {
+    throw new Error('Could not decrypt');
+  });
+  await fillPhone();
+  signedInAccount.set({
+    id: SAMPLE_IDS.person,
+    email: 'a@example.com',
+    server: 'https://logbook.example.org'
+  });
+  await launch('/settings/account');
+  await press('button', 'Sign out');
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  get.mockRestore();
 });
