@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { Icon, IconTile } from './icon';
 import { Tappable } from './tappable';
 import { Text } from './text';
@@ -27,15 +27,17 @@ export function ListRow({
   control,
   onPress
 }: Props) {
+  // Larger text gets more lines, so that it is not cut shorter.
+  const lines = Math.ceil(2 * PixelRatio.getFontScale());
   const content = (
     <>
       {icon && <IconTile icon={icon} />}
       <View className="flex-1">
-        <Text className="font-medium" numberOfLines={2}>
+        <Text className="font-medium" numberOfLines={lines}>
           {title}
         </Text>
         {!!detail && (
-          <Text variant="small" tone="soft" numberOfLines={2}>
+          <Text variant="small" tone="soft" numberOfLines={lines}>
             {detail}
           </Text>
         )}

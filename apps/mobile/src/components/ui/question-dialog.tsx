@@ -15,7 +15,7 @@ export function QuestionDialog() {
   const path = usePathname();
   useEffect(() => dropQuestion, [path]);
   if (!open) return null;
-  const { title, message, action, destructive = true, answer } = open;
+  const { title, message, action, refusal, destructive = true, answer } = open;
 
   return (
     <Modal
@@ -38,7 +38,7 @@ export function QuestionDialog() {
               <Button
                 className="grow"
                 look="outlined"
-                label={t('common.cancel')}
+                label={refusal ?? t('common.cancel')}
                 onPress={() => answer(false)}
               />
               <Button

@@ -5,6 +5,8 @@ interface Question {
   message: string;
   /** The label of the button that goes ahead. */
   action: string;
+  /** The label of the other, where "Cancel" would mislead. */
+  refusal?: string;
   /** False where going ahead destroys nothing. */
   destructive?: boolean;
 }

@@ -42,7 +42,9 @@ type Props = ComponentProps<typeof PlainText> &
 export function Text({ variant, tone, tabular, className, ...props }: Props) {
   return (
     <PlainText
-      maxFontSizeMultiplier={variant === 'readout' ? 1 : 2}
+      maxFontSizeMultiplier={
+        variant === 'readout' ? 1 : variant === 'hero' ? 1.5 : 2
+      }
       style={tabular ? { fontVariant: ['tabular-nums'] } : undefined}
       className={classes(lettering({ variant, tone }), className)}
       {...props}

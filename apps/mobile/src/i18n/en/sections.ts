@@ -2,7 +2,7 @@ export const sections = {
   title: 'Sections',
   more: 'More',
   intro:
-    'Switch off what you don’t use. Nothing is deleted, and it all comes back as you left it.',
+    'Switch off what you don’t use. It is kept, and comes back as you left it.',
   entries_zero: 'No entries yet',
   entries_one: '{{count, number}} entry',
   entries_other: '{{count, number}} entries',
@@ -16,7 +16,7 @@ export const sections = {
   arrived_one: '{{count, number}} new entry while {{title}} was off',
   arrived_other: '{{count, number}} new entries while {{title}} was off',
   switchedOff: '{{title}} is switched off',
-  comesBack: 'Switch it on to carry on where you left off.',
+  comesBack: 'It comes back as you left it.',
   switchOn: 'Switch on',
   notNow: 'Not now',
   order: 'Tab order',

@@ -32,7 +32,5 @@ export const sharing = {
   joinAction: 'Join',
   joined: 'You joined {{name}}’s log.',
   joinedLater: 'You joined. The log arrives with the next sync.',
-  offTitle: '{{title}} is switched off',
-  offMessage: 'You joined {{name}}’s log. Switch {{title}} on to see it.',
-  switchOn: 'Switch on'
+  offMessage: 'You joined {{name}}’s log. Switch {{title}} on to see it.'
 } as const;

@@ -33,6 +33,10 @@ export const sumOf = <Item>(
   valueOf: (item: Item) => number | null
 ) => items.reduce((sum, item) => sum + (valueOf(item) ?? 0), 0);
 
+type Parts = (string | false | null | undefined)[];
+
 /** Joins the parts of a line of detail that are there: `120 ml · Left`. */
-export const dotted = (...parts: (string | false | null | undefined)[]) =>
-  parts.filter(Boolean).join(' · ');
+export const dotted = (...parts: Parts) => parts.filter(Boolean).join(' · ');
+
+/** Joins the sentences of a message that are there. */
+export const sentences = (...parts: Parts) => parts.filter(Boolean).join(' ');

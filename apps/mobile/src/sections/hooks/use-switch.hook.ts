@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { reportFailure } from '@/components/ui/failure.utils';
 import { clearNotice, notify } from '@/components/ui/snackbar.store';
 import { useLogbook } from '@/db/use-logbook.hook';
+import { sentences } from '@/lib/utils/list.utils';
 import { summariseKept } from '../kept.repository';
 import { isOn, recordsOf } from '../layout';
 import { readLayout } from '../layout.store';
@@ -22,12 +23,12 @@ export function useSwitch() {
 
     const { count } = await summariseKept(db, recordsOf(item));
     if (isOn(readLayout(registry), item.key)) return;
-    const sentences = [
+    const message = sentences(
       t('sections.isOff', { title: item.title() }),
       count > 0 && `${t('sections.kept', { count })}.`,
       paused && t('sections.paused')
-    ];
-    notify(sentences.filter(Boolean).join(' '), {
+    );
+    notify(message, {
       label: t('common.undo'),
       onPress: () => setSwitch(registry, item.key, true)
     });

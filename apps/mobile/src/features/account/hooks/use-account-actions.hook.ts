@@ -7,6 +7,7 @@ import { logbookFile } from '@/db/logbook-file.store';
 import { useLogbook } from '@/db/use-logbook.hook';
 import { eraseEverything } from '@/features/backup/erase';
 import { isEmpty } from '@/features/backup/holdings.repository';
+import { sentences } from '@/lib/utils/list.utils';
 import { useRegistry } from '@/sections/hooks/use-sections.hook';
 import {
   apiOf,
@@ -63,12 +64,13 @@ export function useSignIn() {
     await keepSignIn(server, signedIn);
     if (file === before) return;
     const other = logbookOwners.get()[before];
-    const sentences = [
-      t('account.ownLogbook', { email: account.email }),
-      other !== undefined &&
-        t(other ? 'account.otherKept' : 'account.setAside.kept')
-    ];
-    notify(sentences.filter(Boolean).join(' '));
+    notify(
+      sentences(
+        t('account.ownLogbook', { email: account.email }),
+        other !== undefined &&
+          t(other ? 'account.otherKept' : 'account.setAside.kept')
+      )
+    );
   };
 }
 

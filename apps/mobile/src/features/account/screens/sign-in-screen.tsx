@@ -34,16 +34,16 @@ export function SignInScreen() {
       footer={
         <>
           <ErrorLine error={form.failure} />
-          <View className="flex-row gap-2">
+          <View className="flex-row flex-wrap gap-2">
             <Button
               look="outlined"
-              className="shrink grow"
+              className="grow"
               label={t('account.signUp')}
               disabled={form.isBusy}
               onPress={signUp}
             />
             <Button
-              className="shrink grow"
+              className="grow"
               label={t('account.signIn')}
               disabled={form.isBusy}
               onPress={signIn}

@@ -7,6 +7,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { showDate } from '@/lib/format/date.format';
 import { useToday } from '@/lib/time/use-now.hook';
+import { sentences } from '@/lib/utils/list.utils';
 import { useSections } from '@/sections/hooks/use-sections.hook';
 import { isOn, subjectKeepers } from '@/sections/layout';
 import type { Importing, Preview } from '../hooks/use-import.hook';
@@ -27,7 +28,7 @@ function Contents({ preview }: { preview: Preview }) {
   // A stand-in can take its name from a baby or person of either kind.
   const hidesNames = subjectKeepers(registry).some(({ key }) => isOff(key));
 
-  const notes = [
+  const notes = sentences(
     !isRestore && t('backup.notes.merge'),
     restored.length > 0 && t('backup.notes.layout'),
     tally.sections.some(
@@ -38,7 +39,7 @@ function Contents({ preview }: { preview: Preview }) {
       t(`backup.notes.${hidesNames ? 'unnamedStandIns' : 'standIns'}`, {
         names: [...new Set(standInNames)].slice(0, NAMES_SHOWN).join(', ')
       })
-  ].filter(Boolean);
+  );
 
   return (
     <>
@@ -59,9 +60,9 @@ function Contents({ preview }: { preview: Preview }) {
       ) : (
         <Text>{t('backup.holdsNothing')}</Text>
       )}
-      {notes.length > 0 && (
+      {!!notes && (
         <Text variant="small" tone="soft">
-          {notes.join(' ')}
+          {notes}
         </Text>
       )}
     </>

@@ -59,6 +59,8 @@ export function TallyList({
       .map(line => ({ ...line, value: showItems(line.count) }))
   ];
 
+  if (!lines.length) return null;
+
   return (
     <RowCard>
       {lines.map(({ icon, title, value }) => (

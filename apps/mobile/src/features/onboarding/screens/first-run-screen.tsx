@@ -48,7 +48,6 @@ export function FirstRunScreen() {
             label={t('settings.continue')}
             onPress={() => firstRunDone.set(true)}
           />
-          <RestoreButton onRestored={() => firstRunDone.set(true)} />
         </>
       }
     >
@@ -62,6 +61,7 @@ export function FirstRunScreen() {
         <Text variant="small" tone="soft" className="px-1">
           {t('settings.noAccount')}
         </Text>
+        <RestoreButton onRestored={() => firstRunDone.set(true)} />
       </View>
     </Screen>
   );

@@ -31,9 +31,10 @@ export function useJoin(account: Account, onJoined: () => void) {
     const title = hiders[0]?.title();
     if (title) {
       const accepted = await askFirst({
-        title: t('sharing.offTitle', { title }),
+        title: t('sections.switchedOff', { title }),
         message: t('sharing.offMessage', { name, title }),
-        action: t('sharing.switchOn'),
+        action: t('sections.switchOn'),
+        refusal: t('sections.notNow'),
         destructive: false
       });
       if (!accepted) return;
