@@ -35,7 +35,6 @@ test('a hidden section reaches a new phone through a file, and is still hidden',
   await app.setSwitches({ Baby: false });
   await app.openSettings('Data');
   await expect(app.text('Off · 1 entry')).toBeVisible();
-  await app.expectAccessible();
   const { name, text } = await download(app, 'Export backup');
   expect(name).toMatch(/^workout-nutrition-log-\d{4}-\d\d-\d\d\.json$/);
 

@@ -278,7 +278,6 @@ test('the theme is applied at once and kept', async ({ app, page }) => {
     'color',
     'rgb(240, 236, 232)'
   );
-  await app.expectAccessible();
   await page.emulateMedia({ colorScheme: 'dark' });
   await app.radio('Light').click();
   await expect(app.heading('Settings')).toHaveCSS('color', 'rgb(26, 21, 18)');

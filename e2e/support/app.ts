@@ -73,8 +73,13 @@ export function drive(page) {
       await app.leaveSettings();
     },
 
-    async expectAccessible() {
-      const { violations } = await new AxeBuilder({ page }).analyze();
+    /** By all of axe's rules, or only by those given. */
+    async expectAccessible(runOnly) {
+      const { violations } = await new AxeBuilder({ page })
+        // The app has no frames, so no second page need merge their results.
+        .setLegacyMode()
+        .options({ runOnly, resultTypes: ['violations'] })
+        .analyze();
       const serious = violations.filter(({ impact }) =>
         ['serious', 'critical'].includes(impact)
       );
