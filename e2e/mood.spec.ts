@@ -165,3 +165,13 @@ test('a half-filled entry comes back on its date, and an untouched one on today'
   await app.press('Save');
   await expectRows(journalRows(app), ['3 · OkayWed 20 JanCalmHalf a thou']);
 });
+
+test('only Okay has a straight mouth, so that colour is not all that tells it from Bad', async ({
+  app
+}) => {
+  await app.start('/mood/entry');
+  const straight = app.page.locator('path[d$="h8"]');
+  await expect(
+    app.page.getByRole('radio').filter({ has: straight })
+  ).toHaveText(['Okay']);
+});

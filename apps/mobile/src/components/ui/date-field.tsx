@@ -45,12 +45,12 @@ export function MomentField({ value, onChange, error }: Bound<string | null>) {
 
   return (
     <View className="gap-1.5">
-      <View className="flex-row flex-wrap gap-x-2 gap-y-3">
+      <View className="flex-row flex-wrap gap-3 web:max-[359px]:gap-x-2">
         {(['date', 'time'] as const).map(mode => (
           <FieldFrame
             key={mode}
             label={t(`common.${mode}`)}
-            className="min-w-[40%] grow"
+            className="min-w-[47%] grow web:max-[359px]:min-w-0"
           >
             <DatePicker
               label={t(`common.${mode}`)}

@@ -36,7 +36,7 @@ function Tile({ part, subjectId, day, read, show }: TileProps) {
 
   return (
     // Half of the row, or all of it when large text needs more.
-    <View className="min-w-[49.9%] grow p-1.5">
+    <View className="min-w-[49.99%] grow p-1.5">
       <Tappable
         className="gap-1 rounded-lg border border-hairline bg-surface py-3 pl-4 pr-1"
         onPress={() => router.navigate(`/nutrition/${part.route}` as Href)}
