@@ -1,4 +1,5 @@
 import {
+  endSignIn,
   enter,
   newAddress,
   PASSWORD,
@@ -85,12 +86,7 @@ test('only the API’s own 401 signs out, and an unsent entry is then uploaded o
   await expect(app.text('1 change waiting')).toBeVisible();
   await app.expectAccessible();
 
-  const token = await app.page.evaluate(() =>
-    localStorage['sign-in'].split(' ').at(-1)
-  );
-  await app.page.request.post('/auth/logout', {
-    headers: { authorization: `Bearer ${token}` }
-  });
+  await endSignIn(app);
   await app.page.unroute('**/sync');
   await app.restart('/settings/account');
   await expect(app.snackbar).toContainText('You were signed out');

@@ -1,5 +1,13 @@
 import { expect, test } from './support/app';
-import { addRoutine, addStep, addTimer, at, expectRun, heard, listen } from './support/routines';
+import {
+  addRoutine,
+  addStep,
+  addTimer,
+  at,
+  expectRun,
+  heard,
+  listen
+} from './support/routines';
 
 test('it plays timed and rep steps, with Pause, Next and Previous', async ({
   app,
@@ -177,4 +185,3 @@ test('half-filled editors return as they were left', async ({ app }) => {
   await app.press('Add timer');
   await expect(app.field('Work')).toHaveValue('4x');
 });
-

@@ -1,5 +1,13 @@
 import { expect, test } from './support/app';
-import { addTimer, at, expectRun, freeze, heard, listen, START } from './support/routines';
+import {
+  addTimer,
+  at,
+  expectRun,
+  freeze,
+  heard,
+  listen,
+  START
+} from './support/routines';
 
 test('acceptance 3: 5 s, then 20 s and 10 s three times, ends after 85 s with no last rest', async ({
   app,
@@ -58,9 +66,7 @@ test('acceptance 3: 5 s, then 20 s and 10 s three times, ends after 85 s with no
   await app.expectAccessible();
   await app.press('Close');
   await app.press('Back');
-  await expect(app.text('Timer done').locator('..')).toHaveText(
-    '1Timer done'
-  );
+  await expect(app.text('Timer done').locator('..')).toHaveText('1Timer done');
 });
 
 test('locked until second 40, it is in round 2 with 15 s left and makes up no cue', async ({
@@ -129,9 +135,7 @@ test('bad input is explained under its field and kept, and a double Save saves o
     Rest: '0',
     Rounds: '99'
   });
-  await expect(
-    app.text('The timer needs at least one second.')
-  ).toBeVisible();
+  await expect(app.text('The timer needs at least one second.')).toBeVisible();
   await app.fill({ Work: '3600' });
   await expect(app.text('99:00:00 in all')).toBeVisible();
   await app.button('Save').dblclick();
@@ -164,4 +168,3 @@ for (const hidden of ['Routines', 'Interval timers']) {
     await expectRun(app, 'Round 2/3 · Paused', 'Work', '0:15');
   });
 }
-

@@ -32,6 +32,16 @@ export async function signOut(app) {
   await app.leaveSettings();
 }
 
+/** On the server alone, so that the app's next request gets a 401. */
+export async function endSignIn({ page }) {
+  const token = await page.evaluate(() =>
+    localStorage['sign-in'].split(' ').at(-1)
+  );
+  await page.request.post('/auth/logout', {
+    headers: { authorization: `Bearer ${token}` }
+  });
+}
+
 export async function sync(app) {
   await app.openSettings('Account');
   await expect(app.button('Sync now')).toBeEnabled();

@@ -85,4 +85,3 @@ export async function expectRun(app, place, phase, left) {
   await expect(app.text(new RegExp(`^${place}$`))).toBeVisible();
   if (left) await expect(app.page.getByRole('timer')).toHaveText(left);
 }
-
