@@ -1,4 +1,4 @@
-import { expect, test } from './support/app';
+import { drive, expect, test } from './support/app';
 import { addBaby, addBottle } from './support/baby';
 
 const ALL_TABS = ['Workouts', 'Routines', 'Nutrition', 'Mood', 'Baby', 'More'];
@@ -268,6 +268,20 @@ test('a second browser tab says why it waits, and carries on when the first clos
   ).toBeVisible();
   await page.close();
   await expect(second.getByText('Bottle · 120 ml')).toBeVisible();
+});
+
+test('a browser that lost its connection while loading says so, and can try again', async ({
+  page,
+  context
+}) => {
+  // Unwatched, since SQLite's worker logs its own failure.
+  const app = drive(page);
+  await context.route(/sqlite.*\.wasm$/, route => route.abort());
+  await page.goto('/');
+  await expect(app.text('Check your connection.')).toBeVisible();
+  await context.unrouteAll();
+  await app.press('Try again');
+  await expect(app.button('Continue')).toBeVisible();
 });
 
 test('the theme is applied at once and kept', async ({ app, page }) => {

@@ -2,7 +2,6 @@ import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { hide as hideSplash } from 'expo-splash-screen';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import { useEffect, useState, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyHint } from '@/components/ui/empty-hint';
 import { FailurePage } from '@/components/ui/failure-page';
 import { causeOf } from '@/components/ui/failure.utils';
@@ -11,6 +10,7 @@ import { openLogbook, type Logbook } from '@/db/logbook';
 import { logbookFile } from '@/db/logbook-file.store';
 import { NewerFormatError } from '@/db/migrate';
 import { createReadCache, LogbookContext } from '@/db/use-logbook.hook';
+import { t } from '@/i18n';
 import { useStored } from '@/lib/storage/stored-value';
 
 type Opening =
@@ -18,12 +18,18 @@ type Opening =
   | { state: 'failed'; error: unknown }
   | { state: 'open'; logbook: Logbook; cache: QueryClient };
 
+function explainOpening(error: unknown) {
+  if (error instanceof NewerFormatError) return t('common.failure.newer');
+  const cause = causeOf(error);
+  // A browser fetches SQLite itself, and its worker passes on only the error's text.
+  return cause.includes('NetworkError') ? t('common.failure.notLoaded') : cause;
+}
+
 function LogbookOf({
   file,
   retry,
   children
 }: PropsWithChildren<{ file: string; retry: () => void }>) {
-  const { t } = useTranslation();
   const [opening, setOpening] = useState<Opening>({ state: 'opening' });
 
   useEffect(() => {
@@ -57,20 +63,14 @@ function LogbookOf({
           hint={t('common.failure.otherTabHint')}
         />
       );
-    case 'failed': {
-      const { error } = opening;
-      const cause =
-        error instanceof NewerFormatError
-          ? t('common.failure.newer')
-          : causeOf(error);
+    case 'failed':
       return (
         <FailurePage
           title={t('common.failure.open')}
-          cause={cause}
+          cause={explainOpening(opening.error)}
           retry={retry}
         />
       );
-    }
     case 'open':
       return (
         <LogbookContext value={opening.logbook}>

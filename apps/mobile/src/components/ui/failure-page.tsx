@@ -25,7 +25,7 @@ export function FailurePage({ title, cause, retry, children }: Props) {
           variant="small"
           tone="soft"
           selectable
-          className="max-w-80 text-center"
+          className="w-full max-w-80 text-center"
         >
           {cause}
         </Text>

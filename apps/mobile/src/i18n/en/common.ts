@@ -52,6 +52,7 @@ export const common = {
     untouched: 'Your entries have not been touched.',
     newer:
       'It was last used by a newer version of the app. Update the app to open it.',
+    notLoaded: 'The app has not loaded in full. Check your connection.',
     otherTab: 'The logbook is open in another tab',
     otherTabHint: 'Close that tab, and this one carries on.',
     notFound: 'There is no such page',
