@@ -70,7 +70,7 @@ test('acceptance 8: a revoked member’s next refresh removes the baby', async (
 
   await b.openSettings('Not synced');
   await expect(b.text('The share ended')).toBeVisible();
-  await expect(b.text('Ml: 95')).toBeVisible();
+  await expect(b.text('Amount (ml): 95')).toBeVisible();
   await b.expectAccessible();
   const download = b.page.waitForEvent('download');
   await b.press('Export');

@@ -1,15 +1,22 @@
 import { dayOf } from '@logbook/core/days';
 import { instantField } from '@logbook/core/fields';
 import type { AnyRecord } from '@logbook/core/versions';
+import { t } from '@/i18n';
 import { showTime } from '@/lib/format/date.format';
 
-const BOOKKEEPING = /^(id|createdAt|updatedAt|deleted|builtIn|.*Ids?)$/;
+const BOOKKEEPING =
+  /^(id|createdAt|updatedAt|deleted|builtIn|position|setIndex|.*Ids?)$/;
 
-/** `durationMin` as `Duration min`. */
-export const inWords = (name: string) =>
+/** `birthDate` as `Birth date`. */
+const spacedOut = (name: string) =>
   name
     .replace(/(?<=.)[A-Z]/g, letter => ` ${letter.toLowerCase()}`)
     .replace(/^./, first => first.toUpperCase());
+
+export function inWords(name: string) {
+  const names = t('account.notSynced.names', { returnObjects: true });
+  return new Map(Object.entries(names)).get(name) ?? spacedOut(name);
+}
 
 function showValue(value: unknown) {
   if (Array.isArray(value)) return value.length;
