@@ -29,3 +29,7 @@ export const layoutSchema = z.object({
 
 export type Preferences = z.output<typeof preferencesSchema>;
 export type SectionLayout = z.output<typeof layoutSchema>;
+
+/** Gives switches the order in which they are listed. */
+export const numbered = (switches: SectionLayout['sections']) =>
+  switches.map((entry, order) => ({ ...entry, order }));

@@ -1,4 +1,4 @@
-import type { SectionLayout } from '@logbook/core/settings';
+import { numbered, type SectionLayout } from '@logbook/core/settings';
 import { stampAfter } from '@logbook/core/versions';
 import { moveItem } from '@/lib/utils/list.utils';
 import type {
@@ -8,11 +8,6 @@ import type {
   Section,
   Switchable
 } from './section.types';
-
-type Switches = SectionLayout['sections'];
-
-const numbered = (switches: Switches) =>
-  switches.map((entry, order) => ({ ...entry, order }));
 
 /** A section and its parts. */
 export const switchablesOf = (section: Section) => [section, ...section.parts];

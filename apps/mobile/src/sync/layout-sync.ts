@@ -1,5 +1,9 @@
 import { fixedId } from '@logbook/core/ids';
-import { switchSchema, type SectionLayout } from '@logbook/core/settings';
+import {
+  numbered,
+  switchSchema,
+  type SectionLayout
+} from '@logbook/core/settings';
 import {
   ACCOUNT_SCOPE,
   stampAfter,
@@ -115,9 +119,11 @@ function withRecords(
     if (entry) switches.set(entry.key, { ...entry, order: 0, changedAt });
     else if (order) [keys, orderChangedAt] = [order.keys, changedAt];
   }
-  const sections = [...new Set([...keys, ...switches.keys()])]
-    .flatMap(key => switches.get(key) ?? [])
-    .map((entry, order) => ({ ...entry, order }));
+  const sections = numbered(
+    [...new Set([...keys, ...switches.keys()])].flatMap(
+      key => switches.get(key) ?? []
+    )
+  );
   return { sections, orderChangedAt };
 }
 

@@ -1,3 +1,4 @@
+import { numbered } from '@logbook/core/settings';
 import { sql } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Db } from '@/db/connection.types';
@@ -43,10 +44,7 @@ async function restoreSettings(
   const unnamed = current.sections.filter(({ key }) => !switchOf(inFile, key));
   const layout = {
     orderChangedAt,
-    sections: [...inFile.sections, ...unnamed].map((entry, order) => ({
-      ...entry,
-      order
-    }))
+    sections: numbered([...inFile.sections, ...unnamed])
   };
   // An account's layout yields only to a change that is stamped now.
   if (sections.length && (await readKeeper(db))) adoptLayout(registry, layout);
