@@ -121,6 +121,14 @@ export default defineConfig(
         'error',
         { basePath: import.meta.dirname, zones }
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal",
+          message: 'A phone shows text only inside <Text>.'
+        }
+      ],
       ...forbid(
         '^(lucide-react-native|date-fns)$',
         'Import the one module: the index is too large to bundle.'

@@ -81,7 +81,6 @@ export function ApplySheet({ schedule, foods, eater, onClose }: Props) {
       }
       footer={
         <>
-          {' '}
           <ErrorLine error={failure} />
           <Button
             label={t('nutrition.schedules.apply')}

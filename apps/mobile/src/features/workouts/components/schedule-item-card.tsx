@@ -17,7 +17,6 @@ export function ScheduleItemCard({
 }: Props) {
   return (
     <ItemCard {...place}>
-      {' '}
       <EffortFields
         owner={place.name}
         unit={draft.unit}
