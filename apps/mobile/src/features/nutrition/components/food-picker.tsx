@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import * as z from 'zod';
 import { Button } from '@/components/ui/button';
 import { RowCard } from '@/components/ui/card';
 import { Sheet } from '@/components/ui/sheet';
@@ -9,6 +9,11 @@ import { Text } from '@/components/ui/text';
 import { SearchField } from '@/components/ui/text-field';
 import { useOnce } from '@/components/ui/use-once.hook';
 import type { EntrySheetControl } from '@/features/logs/hooks/use-entry-sheet.hook';
+import {
+  forgetRemembered,
+  useRemembered,
+  type MemoryKey
+} from '@/sections/remembered';
 import type { Food } from '../food.utils';
 import { useFoods } from '../hooks/use-foods.hook';
 import { FoodRow, NoFoods } from './food-list';
@@ -16,29 +21,36 @@ import { SavedFoodForm } from './saved-food-form';
 
 const MOST_SHOWN = 30;
 const CREATING = 'creating';
+const searchSchema = z.string().catch('');
 
 interface Props {
   control: EntrySheetControl;
+  /** Where its search is remembered while it is open. */
+  searchKey: MemoryKey;
   onPick: (food: Food) => void;
 }
 
 /** A sheet in which one saved food is found, or made on the spot. */
-export function FoodPicker({ control, onPick }: Props) {
+export function FoodPicker({ control, searchKey, onPick }: Props) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useRemembered(searchKey, searchSchema);
   const creating = control.target?.variant === CREATING;
   const foods = useFoods(query) ?? [];
+  function close() {
+    control.close();
+    forgetRemembered(searchKey);
+  }
   const pick = useOnce(async (food: Food) => {
     onPick(food);
-    control.close();
+    close();
   });
 
   return (
     <Sheet
       open
       title={t(`nutrition.foods.${creating ? 'new' : 'choose'}`)}
-      onClose={control.close}
+      onClose={close}
     >
       {creating ? (
         <SavedFoodForm
@@ -46,7 +58,7 @@ export function FoodPicker({ control, onPick }: Props) {
           draftKey="nutrition/picked-food"
           name={query}
           onStored={onPick}
-          onSaved={control.close}
+          onSaved={close}
         />
       ) : (
         // A sheet fits its content, and would jump with every letter typed.

@@ -98,6 +98,7 @@ function MealEditor({ record: schedule }: EditorProps<'MealSchedule'>) {
       {picker.target && (
         <FoodPicker
           control={picker}
+          searchKey={`${key}/picker/search`}
           onPick={({ id, servingG }) =>
             setItems([...items, { foodId: id, grams: typedNumber(servingG) }])
           }
