@@ -103,6 +103,26 @@ test('a drink half filled for yesterday is still yesterday’s after a restart',
   );
 });
 
+test('a half-filled drink takes no date from a day that was only looked at', async ({
+  app
+}) => {
+  await start(app);
+  await app.row(/^Drinks/).click();
+  await app.press('Add drink');
+  await app.fill({ Amount: '330' });
+  await app.press('Close');
+  await app.press('Back');
+  await app.press('Previous day');
+  await app.row(/^Drinks/).click();
+  await app.press('Add drink');
+  await app.press('Close');
+
+  await app.restart('/nutrition/drinks');
+  await app.press('Add drink');
+  await app.saveSheet();
+  await expect(app.heading('Today').locator('..')).toHaveText('Today330 ml');
+});
+
 test('the two tiles share a row on a small phone, and stack under large text', async ({
   newDevice
 }) => {

@@ -10,7 +10,6 @@ import { measureInput, pastMomentInput } from '@/lib/forms/input-rules';
 import { usePreferences } from '@/lib/storage/preferences.store';
 import { SaveBar } from '@/sections/components/save-bar';
 import { useDraftForm } from '@/sections/hooks/use-draft-form.hook';
-import { usePinnedField } from '../hooks/use-pinned-field.hook';
 import type { IntakeForm } from './intake-log';
 import { RecentChips } from './recent-chips';
 
@@ -29,7 +28,6 @@ export function DrinkForm({
   const model = entry ?? latest[0];
   // An amount typed in one unit must never be read in another.
   const key = `${draftKey}/${volumeUnit}` as const;
-  usePinnedField(key, 'at', entry ? null : at);
 
   const form = useDraftForm({
     key,

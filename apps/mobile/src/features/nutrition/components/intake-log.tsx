@@ -53,6 +53,8 @@ interface Props<Type extends IntakeType> {
   Form: ComponentType<IntakeForm<Type>>;
 }
 
+const noonOf = (day: string) => setHours(startOf(day), 12).toISOString();
+
 function EatersLog<Type extends IntakeType>({
   part,
   type,
@@ -73,7 +75,8 @@ function EatersLog<Type extends IntakeType>({
   );
   const bylineOf = useByline(eater.id);
   const { items } = page;
-  const at = day < today ? setHours(startOf(day), 12).toISOString() : null;
+  // Each earlier day has a draft of its own, so that none brings its date to another.
+  const add = () => sheet.add(day < today ? day : '');
   const hasCompany = eaters.length > 1;
 
   return (
@@ -83,9 +86,7 @@ function EatersLog<Type extends IntakeType>({
       title={part.title()}
       subtitle={hasCompany ? eater.name : undefined}
       toolbar={hasCompany && <EaterChips eaters={eaters} chosen={eater} />}
-      footer={
-        <Button icon={Plus} label={t(`${texts}.add`)} onPress={sheet.add} />
-      }
+      footer={<Button icon={Plus} label={t(`${texts}.add`)} onPress={add} />}
     >
       <LogList
         page={page}
@@ -112,8 +113,13 @@ function EatersLog<Type extends IntakeType>({
             )
           }
         >
-          {form => (
-            <Form {...form} subjectId={eater.id} latest={items} at={at} />
+          {(form, earlierDay) => (
+            <Form
+              {...form}
+              subjectId={eater.id}
+              latest={items}
+              at={earlierDay ? noonOf(earlierDay) : null}
+            />
           )}
         </EntrySheet>
       )}

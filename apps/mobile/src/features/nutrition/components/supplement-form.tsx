@@ -6,7 +6,6 @@ import { useLogbook } from '@/db/use-logbook.hook';
 import { pastMomentInput } from '@/lib/forms/input-rules';
 import { SaveBar } from '@/sections/components/save-bar';
 import { useDraftForm } from '@/sections/hooks/use-draft-form.hook';
-import { usePinnedField } from '../hooks/use-pinned-field.hook';
 import type { IntakeForm } from './intake-log';
 import { RecentChips } from './recent-chips';
 
@@ -25,7 +24,6 @@ export function SupplementForm({
 }: IntakeForm<'SupplementLog'>) {
   const { t } = useTranslation();
   const { write } = useLogbook();
-  usePinnedField(draftKey, 'at', entry ? null : at);
   const form = useDraftForm({
     key: draftKey,
     initial: {
