@@ -56,11 +56,12 @@ export async function summariseKept(db: Db, records: KeptRecords[]) {
   return { count, lastDay };
 }
 
-/** How many entries have reached this device since a moment. */
+/** How many entries have reached this device since a moment, less those that `without` covers. */
 export async function countArrivals(
   db: Db,
   records: KeptRecords[],
-  since: number
+  since: number,
+  without: KeptRecords[]
 ) {
   let count = 0;
   for (const kept of records.filter(({ entry }) => entry)) {
@@ -71,9 +72,12 @@ export async function countArrivals(
       .where(
         and(eq(ledgerTable.type, kept.type), gt(ledgerTable.arrivedAt, since))
       );
+    const others = without
+      .filter(({ type }) => type === kept.type)
+      .map(other => sql`not (${whereKept(other) ?? sql`true`})`);
     count += await db.$count(
       table,
-      and(inArray(table.id, arrivals), whereEntry(kept))
+      and(inArray(table.id, arrivals), whereEntry(kept), ...others)
     );
   }
   return count;

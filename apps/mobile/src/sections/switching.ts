@@ -84,16 +84,22 @@ export async function takeArrivals(registry: Registry, db: Db) {
       .map(item => ({
         item,
         since: hiddenSince(item.key).get() ?? 0,
-        // Parts that come back with their section are reported under its name, each entry once.
+        // Parts that come back with their section are reported under its name.
         reportAs: returned(section) ? section : item,
-        records: returned(section) ? item.records : recordsOf(item)
+        records: item === section ? item.records : recordsOf(item)
       }))
   );
   for (const { item } of returns) hiddenSince(item.key).clear();
 
   const counts = new Map<Switchable, number>();
+  // An entry under two switches is news once, when the last of them lets it show.
+  const passedOver = registry
+    .flatMap(({ parts }) => parts)
+    .filter(({ key }) => !isVisible(registry, layout, key))
+    .flatMap(recordsOf);
   for (const { since, reportAs, records } of returns) {
-    const count = await countArrivals(db, records, since);
+    const count = await countArrivals(db, records, since, passedOver);
+    passedOver.push(...records);
     if (count) counts.set(reportAs, count + (counts.get(reportAs) ?? 0));
   }
   return counts;

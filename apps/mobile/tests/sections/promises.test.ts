@@ -14,7 +14,12 @@ import {
 import { readLayout, storedLayout } from '@/sections/layout.store';
 import { setSwitch, settleHidden, takeArrivals } from '@/sections/switching';
 import { mmkvContents } from '../support/mmkv';
-import { dumpTables, SAMPLE_RECORDS, saveSamples } from '../support/samples';
+import {
+  dumpTables,
+  SAMPLE_RECORDS,
+  SAMPLE_IDS,
+  saveSamples
+} from '../support/samples';
 import { connectSqlite, openTestLogbook } from '../support/sqlite';
 
 const SWITCHABLES = REGISTRY.flatMap(switchablesOf);
@@ -123,6 +128,26 @@ test('People counts its people’s entries, which Nutrition counts once', async 
   expect(await takeArrivals(REGISTRY, logbook.db)).toEqual(
     new Map([[nutrition, 4]])
   );
+});
+
+test.each([
+  ['people', 'drinks'],
+  ['drinks', 'people']
+])('a person’s drink is news once, with %s back before %s', async (...keys) => {
+  const logbook = await openTestLogbook();
+  for (const key of keys) setSwitch(REGISTRY, key, false);
+  wait(1);
+  const drink = { at: '2027-01-06T08:00:00Z', kind: 'Tea', ml: 200 };
+  await logbook.write(tx =>
+    tx.save('DrinkLog', { ...drink, subjectId: SAMPLE_IDS.person })
+  );
+
+  const counts = [];
+  for (const key of keys) {
+    setSwitch(REGISTRY, key, true);
+    counts.push([...(await takeArrivals(REGISTRY, logbook.db)).values()]);
+  }
+  expect(counts).toEqual([[], [1]]);
 });
 
 describe('running work', () => {
