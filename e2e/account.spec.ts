@@ -25,10 +25,11 @@ async function expectFeeds(app, count) {
   else await expect(app.button('Add baby')).toBeVisible();
 }
 
-async function changeAccount(app, email, button) {
+async function changeAccount(app, email, button, answer?) {
   await app.openSettings('Account');
   await app.fill({ 'E-mail': email, Password: PASSWORD });
   await app.press(button);
+  if (answer) await app.press(answer);
   await expect(app.snackbar).toContainText(`logbook of ${email}`);
 }
 
@@ -106,7 +107,15 @@ test('another account sees nothing of the first, whose logbook and layout return
   const first = await signUp(app, 'a');
   await signOut(app);
   const second = newAddress('b');
-  await changeAccount(app, second, 'Create account');
+  await app.openSettings('Account');
+  await app.fill({ 'E-mail': second, Password: PASSWORD });
+  await app.press('Create account');
+  await expect(app.text(`returns only when ${first} signs in`)).toBeVisible();
+  await app.press('Cancel');
+  await app.leaveSettings();
+  await expectFeeds(app, 1);
+
+  await changeAccount(app, second, 'Sign in', 'Start a new one');
   await expectFeeds(app, 0);
   await app.setSwitches({ Mood: false });
   await signOut(app);
@@ -130,6 +139,7 @@ test('a deleted account’s kept logbook stays within reach when others sign in'
   await app.tab('Baby').click();
   await addBaby(app, 'Ada');
   await addBottle(app, '120');
+  await app.setSwitches({ Mood: false });
   await app.openSettings('Account');
   await app.press('Delete account');
   await app.fill({ Password: PASSWORD });
@@ -139,6 +149,7 @@ test('a deleted account’s kept logbook stays within reach when others sign in'
 
   await changeAccount(app, known, 'Sign in');
   await expect(app.snackbar).toContainText('kept in Settings');
+  await expect(app.tab('Mood')).toBeVisible();
   await expectFeeds(app, 0);
   // A new account takes over only a logbook that is in view.
   await signOut(app);
@@ -149,6 +160,7 @@ test('a deleted account’s kept logbook stays within reach when others sign in'
   await app.press('Open');
   await expect(app.snackbar).toContainText('logbook without an account');
   await expectFeeds(app, 1);
+  await expect(app.tab('Mood')).toBeHidden();
   await app.openSettings();
   await expect(app.text('Not signed in')).toBeVisible();
   await expect(app.row('Logbook without an account')).toBeHidden();

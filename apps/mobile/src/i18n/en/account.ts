@@ -14,6 +14,12 @@ export const account = {
   signOutHint: 'Your entries stay on this device.',
   ownLogbook: 'This is the logbook of {{email}}.',
   otherKept: 'The other one is kept for its own account.',
+  afresh: {
+    title: 'Start a new logbook?',
+    message:
+      'The one in view returns only when {{email}} signs in at {{server}}. To bring its entries along, cancel, export a backup, and import it after signing in.',
+    action: 'Start a new one'
+  },
   setAside: {
     title: 'Logbook without an account',
     hint: 'Kept on this device',

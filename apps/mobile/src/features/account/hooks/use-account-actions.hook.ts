@@ -6,7 +6,6 @@ import { useOnce } from '@/components/ui/use-once.hook';
 import { logbookFile } from '@/db/logbook-file.store';
 import { useLogbook } from '@/db/use-logbook.hook';
 import { eraseEverything } from '@/features/backup/erase';
-import { isEmpty } from '@/features/backup/holdings.repository';
 import { sentences } from '@/lib/utils/list.utils';
 import { useRegistry } from '@/sections/hooks/use-sections.hook';
 import {
@@ -20,32 +19,13 @@ import {
 import { createApi } from '@/sync/api/api';
 import { request } from '@/sync/api/request';
 import { releaseLogbook } from '@/sync/keeper.repository';
-import { reconcileLayout, unstampLayout } from '@/sync/layout-sync';
-import {
-  fileFor,
-  forgetIfUnowned,
-  logbookOwners,
-  setOwner
-} from '@/sync/logbook-owners.store';
+import { fileFor, logbookOwners, setOwner } from '@/sync/logbook-owners.store';
 import { syncNow } from '@/sync/sync.store';
-import { layoutPortOf } from '../layout-port';
-
-/** Readies the open logbook to make way for another. */
-function usePutAway() {
-  const logbook = useLogbook();
-  const layout = layoutPortOf(useRegistry());
-
-  return async () => {
-    // The layout belongs to the logbook that is being put away.
-    await reconcileLayout(logbook, layout);
-    unstampLayout(layout);
-    if (await isEmpty(logbook.db)) forgetIfUnowned(logbookFile.get());
-  };
-}
+import { useChangeLogbook } from './use-change-logbook.hook';
 
 export function useSignIn() {
   const { t } = useTranslation();
-  const putAway = usePutAway();
+  const change = useChangeLogbook();
 
   return async (
     how: 'login' | 'signup',
@@ -57,10 +37,12 @@ export function useSignIn() {
     const account = { ...signedIn.user, server };
     const file = fileFor(account);
     const before = logbookFile.get();
-    if (file !== before) await putAway();
+    const isNew = file !== before && !(file in logbookOwners.get());
+    if (isNew && !(await change.mayStartAfresh())) return;
+    if (file !== before) await change.putAway();
     // In this order, no account is ever signed in over another's logbook.
     setOwner(file, account);
-    logbookFile.set(file);
+    change.open(file);
     await keepSignIn(server, signedIn);
     if (file === before) return;
     const other = logbookOwners.get()[before];
@@ -77,7 +59,7 @@ export function useSignIn() {
 /** Opens a signed-out logbook that was set aside. Whoever is signed in signs out first. */
 export function useOpenSetAside() {
   const { t } = useTranslation();
-  const putAway = usePutAway();
+  const change = useChangeLogbook();
 
   return useOnce(async (file: string) => {
     const account = signedInAccount.get();
@@ -89,8 +71,8 @@ export function useOpenSetAside() {
     });
     if (!goesAhead) return;
     if (account) await signOut(account);
-    await putAway();
-    logbookFile.set(file);
+    await change.putAway();
+    change.open(file);
     notify(t('account.setAside.opened'));
   });
 }
