@@ -20,6 +20,7 @@ import {
 import { usePreferences } from '@/lib/storage/preferences.store';
 import { SaveBar } from '@/sections/components/save-bar';
 import { useDraftForm } from '@/sections/hooks/use-draft-form.hook';
+import { useKeyInUnit } from '@/sections/hooks/use-key-in-unit.hook';
 import {
   MEASURED_BY,
   type BabyEvent,
@@ -71,8 +72,11 @@ export function BabyEventForm({
   }[measure];
 
   const form = useDraftForm({
-    // An amount typed in one unit must never be read in another.
-    key: `${draftKey}/${volumeUnit}`,
+    key: useKeyInUnit(
+      draftKey,
+      volumeUnit,
+      measure === 'ml' ? 'amount' : undefined
+    ),
     initial: {
       amount: typed,
       side: entry?.side ?? null,

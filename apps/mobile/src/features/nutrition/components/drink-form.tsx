@@ -10,6 +10,7 @@ import { measureInput, pastMomentInput } from '@/lib/forms/input-rules';
 import { usePreferences } from '@/lib/storage/preferences.store';
 import { SaveBar } from '@/sections/components/save-bar';
 import { useDraftForm } from '@/sections/hooks/use-draft-form.hook';
+import { useKeyInUnit } from '@/sections/hooks/use-key-in-unit.hook';
 import type { IntakeForm } from './intake-log';
 import { RecentChips } from './recent-chips';
 
@@ -26,11 +27,9 @@ export function DrinkForm({
   const { volumeUnit } = usePreferences();
   const usual = t('nutrition.drinks.usual', { returnObjects: true });
   const model = entry ?? latest[0];
-  // An amount typed in one unit must never be read in another.
-  const key = `${draftKey}/${volumeUnit}` as const;
 
   const form = useDraftForm({
-    key,
+    key: useKeyInUnit(draftKey, volumeUnit, 'ml'),
     initial: {
       kind: model?.kind ?? usual.water,
       ml: typedMeasure(model?.ml, volumeUnit),

@@ -4,10 +4,10 @@ import { useLogbook } from '@/db/use-logbook.hook';
 import type { EntryForm } from '@/features/logs/components/entry-sheet';
 import { SaveBar } from '@/sections/components/save-bar';
 import { useDraftForm } from '@/sections/hooks/use-draft-form.hook';
+import { usePinnedField } from '@/sections/hooks/use-pinned-field.hook';
 import { foodRules, foodTexts } from '../food-input';
 import { saveFood } from '../food.repository';
 import { per100OfFood, type Food } from '../food.utils';
-import { usePinnedField } from '../hooks/use-pinned-field.hook';
 import { BarcodeField, FoodFields } from './food-fields';
 import { ProductCredit } from './product-credit';
 

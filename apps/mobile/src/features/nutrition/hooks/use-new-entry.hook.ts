@@ -3,12 +3,12 @@ import * as z from 'zod';
 import { useLogbook } from '@/db/use-logbook.hook';
 import { useStored } from '@/lib/storage/stored-value';
 import { draftAt, useDraftForm } from '@/sections/hooks/use-draft-form.hook';
+import { usePinnedField } from '@/sections/hooks/use-pinned-field.hook';
 import { remembered } from '@/sections/remembered';
 import { entryRules, foodTexts } from '../food-input';
 import { originOf, prefillSchema, type Prefill } from '../food-prefill';
 import { logFood } from '../food.repository';
 import type { Food } from '../food.utils';
-import { usePinnedField } from './use-pinned-field.hook';
 import { chosenMeal, returnToDay, useViewedDay } from './use-viewed-day.hook';
 
 const rules = entryRules.extend({ keep: z.boolean() });

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -10,6 +9,7 @@ import { FoodEstimate } from '@/features/ai/components/food-estimate';
 import { showDay } from '@/lib/format/date.format';
 import { useStored } from '@/lib/storage/stored-value';
 import { dotted } from '@/lib/utils/list.utils';
+import { useScreenText } from '@/sections/hooks/use-screen-text.hook';
 import { FoodList } from '../components/food-list';
 import { prefillFromEstimate, prefillFromFood } from '../food-prefill';
 import { useEater } from '../hooks/use-eater.hook';
@@ -21,7 +21,7 @@ export function AddFoodScreen() {
   const eater = useEater();
   const { day, today } = useViewedDay();
   const meal = useStored(chosenMeal);
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useScreenText('nutrition/search');
   if (!eater) return null;
 
   return (

@@ -1,5 +1,4 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
@@ -7,12 +6,13 @@ import { SearchField } from '@/components/ui/text-field';
 import { EntrySheet } from '@/features/logs/components/entry-sheet';
 import { useDeleteWithUndo } from '@/features/logs/hooks/use-delete-with-undo.hook';
 import { useEntrySheet } from '@/features/logs/hooks/use-entry-sheet.hook';
+import { useScreenText } from '@/sections/hooks/use-screen-text.hook';
 import { FoodList } from '../components/food-list';
 import { SavedFoodForm } from '../components/saved-food-form';
 
 export function FoodsScreen() {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useScreenText('nutrition/food-search');
   const sheet = useEntrySheet('nutrition/food');
   const deleteWithUndo = useDeleteWithUndo();
 

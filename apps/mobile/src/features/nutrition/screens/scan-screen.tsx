@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { buzz } from '@/lib/platform/haptics';
+import { useScreenText } from '@/sections/hooks/use-screen-text.hook';
 import { BarcodeField } from '../components/food-fields';
 import { Viewfinder } from '../components/viewfinder';
 import { barcodeInput } from '../food-input';
@@ -17,7 +18,7 @@ function Scan({ subjectId }: { subjectId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useScreenText('nutrition/barcode');
   const [error, setError] = useState<string>();
   const [waiting, setWaiting] = useState(false);
   // The camera reports a code on every frame, sooner than a render can stop it.

@@ -11,6 +11,7 @@ import { usePreferences } from '@/lib/storage/preferences.store';
 import { useToday } from '@/lib/time/use-now.hook';
 import { SaveBar } from '@/sections/components/save-bar';
 import { useDraftForm } from '@/sections/hooks/use-draft-form.hook';
+import { useKeyInUnit } from '@/sections/hooks/use-key-in-unit.hook';
 
 export function WeightForm({
   entry,
@@ -22,8 +23,7 @@ export function WeightForm({
   const { weightUnit } = usePreferences();
   const today = useToday();
   const form = useDraftForm({
-    // A weight typed in one unit must never be read in another.
-    key: `${draftKey}/${weightUnit}`,
+    key: useKeyInUnit(draftKey, weightUnit, 'kg'),
     initial: {
       kg: typedMeasure(entry?.kg, weightUnit),
       date: entry?.date ?? today

@@ -6,6 +6,7 @@ import type { EntryForm } from '@/features/logs/components/entry-sheet';
 import { usePreferences } from '@/lib/storage/preferences.store';
 import { SaveBar } from '@/sections/components/save-bar';
 import { useDraftForm } from '@/sections/hooks/use-draft-form.hook';
+import { useKeyInUnit } from '@/sections/hooks/use-key-in-unit.hook';
 import { effortRules, fieldsOf, typedEffort } from '../effort-input';
 import type { LoggedSet } from '../workout.utils';
 import { EffortFields } from './effort-fields';
@@ -20,7 +21,7 @@ export function PastSetForm({
   const { write } = useLogbook();
   const { weightUnit: unit } = usePreferences();
   const form = useDraftForm({
-    key: `${draftKey}/${unit}`,
+    key: useKeyInUnit(draftKey, unit, 'weight'),
     initial: { ...typedEffort(entry, unit), done: entry.done },
     rules: effortRules(entry, unit).and(z.object({ done: z.boolean() })),
     save: fields =>

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { useStored } from '@/lib/storage/stored-value';
-import { draftAt } from '@/sections/hooks/use-draft-form.hook';
-import type { MemoryKey } from '@/sections/remembered';
+import type { MemoryKey } from '../remembered';
+import { draftAt } from './use-draft-form.hook';
 
 /**
  * Once a form is half filled, writes into its draft a starting value that a
- * restart would change: the day in view, or the name that was searched for.
+ * restart would change: the day in view, say, or the name that was searched for.
  */
 export function usePinnedField(
   key: MemoryKey,
