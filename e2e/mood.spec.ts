@@ -175,3 +175,21 @@ test('only Okay has a straight mouth, so that colour is not all that tells it fr
     app.page.getByRole('radio').filter({ has: straight })
   ).toHaveText(['Okay']);
 });
+
+test('a new entry comes along to an empty date past one that is taken', async ({
+  app
+}) => {
+  await startOn27January(app);
+  await addMood(app, 2, { date: inJanuary(20), note: 'Taken' });
+  await app.press('Add mood');
+  await app.fill({ Note: 'Travelling' });
+  for (const [day, note] of [
+    [21, 'Travelling'],
+    [20, 'Taken'],
+    [19, 'Travelling']
+  ]) {
+    await app.fill({ Date: inJanuary(day) });
+    await expect(app.text(`${day} Jan`)).toBeVisible();
+    await expect(app.field('Note')).toHaveValue(note);
+  }
+});

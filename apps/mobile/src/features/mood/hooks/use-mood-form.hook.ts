@@ -1,6 +1,7 @@
 import { moodIdOf } from '@logbook/core/ids';
 import { recordSchemas } from '@logbook/core/records';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 import * as z from 'zod';
 import { reportFailure } from '@/components/ui/failure.utils';
 import { findRecord } from '@/db/record.repository';
@@ -10,6 +11,7 @@ import { t } from '@/i18n';
 import { pastDayInput } from '@/lib/forms/input-rules';
 import { useCloseScreen } from '@/lib/platform/use-close-screen.hook';
 import { draftAt, useDraftForm } from '@/sections/hooks/use-draft-form.hook';
+import { usePinnedField } from '@/sections/hooks/use-pinned-field.hook';
 import { draftKeyOf, type MoodDay } from './use-mood-day.hook';
 
 const { mood, energy, tagIds, note } = recordSchemas.MoodEntry.shape;
@@ -43,14 +45,29 @@ export function useMoodForm({ date, entry }: MoodDay) {
     onSaved: close
   });
 
-  /** A new entry comes along to an empty date, but is never laid over another. */
+  // Changes to an entry go with it, should another device delete it.
+  usePinnedField(draftKeyOf(date), 'changeOf', entry && id);
+  const isRestored = !useLocalSearchParams().date;
+  const isOrphaned = !entry && 'changeOf' in form.values;
+  const dropOrphan = useEffectEvent(() => {
+    form.discard();
+    if (isRestored) close();
+  });
+  useLayoutEffect(() => {
+    if (isOrphaned) dropOrphan();
+  }, [isOrphaned]);
+
+  /** A new entry comes along to the next empty date, but is never laid over another. */
+  const lastEmptyDate = useRef<string>(undefined);
   async function turnTo(other: string) {
+    if (!entry) lastEmptyDate.current = date;
     const taken = await findRecord(db, 'MoodEntry', moodIdOf(other));
-    const here = draftAt(draftKeyOf(date));
+    const begun =
+      lastEmptyDate.current && draftAt(draftKeyOf(lastEmptyDate.current));
     const there = draftAt(draftKeyOf(other));
-    if (!entry && !taken && here.get() && !there.get()) {
-      there.set(here.get());
-      here.clear();
+    if (begun && begun.get() && !taken && !there.get()) {
+      there.set(begun.get());
+      begun.clear();
     }
     router.setParams({ date: other });
   }
