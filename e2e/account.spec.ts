@@ -9,15 +9,9 @@ import {
   sync
 } from './support/account';
 import { expect, test } from './support/app';
-import { addBaby, addBottle } from './support/baby';
+import { addBaby, addBottle, startWithFeed } from './support/baby';
 
 test.describe.configure({ timeout: 240_000 });
-
-async function startWithFeed(app) {
-  await app.start('/baby');
-  await addBaby(app, 'Ada');
-  await addBottle(app, '120');
-}
 
 async function expectFeeds(app, count) {
   await app.tab('Baby').click();

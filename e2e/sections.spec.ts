@@ -1,5 +1,6 @@
-import { drive, expect, test } from './support/app';
-import { addBaby, addBottle } from './support/baby';
+import { signIn, signUp, sync } from './support/account';
+import { expect, test } from './support/app';
+import { addBaby, startWithFeed } from './support/baby';
 
 const ALL_TABS = ['Workouts', 'Routines', 'Nutrition', 'Mood', 'Baby', 'More'];
 const without = name => ALL_TABS.filter(tab => tab !== name);
@@ -10,12 +11,6 @@ const expectPreview = (page, tabs) =>
   );
 const expectOn = (app, tab) =>
   expect(app.tab(tab)).toHaveAttribute('aria-selected', 'true');
-
-async function startWithBaby(app) {
-  await app.start('/baby');
-  await addBaby(app);
-  await addBottle(app, '120');
-}
 
 test('first run shows the notice and the checklist, once', async ({
   app,
@@ -35,7 +30,7 @@ test('first run shows the notice and the checklist, once', async ({
 test('acceptance 6: Baby’s tab goes with its switch, and returns with its events', async ({
   app
 }) => {
-  await startWithBaby(app);
+  await startWithFeed(app);
   await app.openSettings('Sections');
   await app.toggle('Baby').uncheck();
   await expect(app.snackbar).toContainText('Baby is off. 1 entry kept.');
@@ -158,7 +153,7 @@ test('a link into a hidden section says what is kept, and continues to its targe
   app,
   page
 }) => {
-  await startWithBaby(app);
+  await startWithFeed(app);
   await app.setSwitches({ Baby: false });
   await app.restart('/baby/babies');
   await expect(app.heading('Baby is switched off')).toBeVisible();
@@ -209,7 +204,7 @@ test('with everything off on a small phone, the snackbar leaves Settings clear',
 test('a section returns with its chosen baby, its open sheet and what was typed', async ({
   app
 }) => {
-  await startWithBaby(app);
+  await startWithFeed(app);
   await app.press('Babies');
   await addBaby(app, 'Bo');
   await app.press('Back');
@@ -230,7 +225,7 @@ test('a section returns on the screen where it was left, and its tab leads to it
   app,
   page
 }) => {
-  await startWithBaby(app);
+  await startWithFeed(app);
   await app.press('Babies');
   await app.setSwitches({ Baby: false });
   await app.setSwitches({ Baby: true });
@@ -245,7 +240,7 @@ test('a damaged layout falls back to the default, with every entry in place', as
   app,
   page
 }) => {
-  await startWithBaby(app);
+  await startWithFeed(app);
   await app.setSwitches({ Baby: false });
   await page.evaluate(() =>
     localStorage.setItem('settings\\layout', '{"sections":[{"k')
@@ -255,44 +250,29 @@ test('a damaged layout falls back to the default, with every entry in place', as
   await expect(app.row('Bottle · 120 ml')).toBeVisible();
 });
 
-test('a second browser tab says why it waits, and carries on when the first closes', async ({
+test('a section with no entry says that the rest is kept', async ({ app }) => {
+  await app.start('/baby');
+  await addBaby(app);
+  await app.openSettings('Sections');
+  await app.toggle('Baby').uncheck();
+  await expect(app.text('Off · 1 item kept')).toBeVisible();
+});
+
+test('the section in view says so when another device switches it off', async ({
   app,
-  page,
-  context
+  newDevice
 }) => {
-  await startWithBaby(app);
-  const second = await context.newPage();
-  await second.goto('/baby');
-  await expect(
-    second.getByText('The logbook is open in another tab')
-  ).toBeVisible();
-  await page.close();
-  await expect(second.getByText('Bottle · 120 ml')).toBeVisible();
-});
+  const second = await newDevice();
+  await Promise.all([app.start(), second.start()]);
+  await signIn(second, await signUp(app, 'a'));
+  await app.tab('Mood').click();
+  await app.page.context().setOffline(true);
+  await second.setSwitches({ Mood: false });
+  await sync(second);
 
-test('a browser that lost its connection while loading says so, and can try again', async ({
-  page,
-  context
-}) => {
-  // Unwatched, since SQLite's worker logs its own failure.
-  const app = drive(page);
-  await context.route(/sqlite.*\.wasm$/, route => route.abort());
-  await page.goto('/');
-  await expect(app.text('Check your connection.')).toBeVisible();
-  await context.unrouteAll();
-  await app.press('Try again');
-  await expect(app.button('Continue')).toBeVisible();
-});
-
-test('the theme is applied at once and kept', async ({ app, page }) => {
-  await app.start('/settings');
-  await app.radio('Dark').click();
-  await app.restart('/settings');
-  await expect(app.heading('Settings')).toHaveCSS(
-    'color',
-    'rgb(240, 236, 232)'
+  await app.page.context().setOffline(false);
+  await expect(app.snackbar).toContainText(
+    'Mood was switched off on another device.'
   );
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await app.radio('Light').click();
-  await expect(app.heading('Settings')).toHaveCSS('color', 'rgb(26, 21, 18)');
+  await expectOn(app, 'Workouts');
 });

@@ -1,12 +1,16 @@
+import type { SectionLayout } from '@logbook/core/settings';
 import { addNetworkStateListener } from 'expo-network';
-import { useEffect, type PropsWithChildren } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent, type PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
 import { reportFailure } from '@/components/ui/failure.utils';
 import { PullToRefreshContext } from '@/components/ui/pull-to-refresh';
 import { notify } from '@/components/ui/snackbar.store';
 import { useLogbook } from '@/db/use-logbook.hook';
 import { layoutPortOf } from '@/features/account/layout-port';
+import { t } from '@/i18n';
 import { storedLayout } from '@/sections/layout.store';
+import { switchedOffAt } from '@/sections/places';
 import { useAccount } from '@/sync/account.store';
 import { adoptNewerRecords } from '@/sync/downloads';
 import { explainCallFailure } from '@/sync/explain-failure';
@@ -19,10 +23,20 @@ const isInView = () => AppState.currentState === 'active';
 const refresh = () =>
   syncNow().catch(error => notify(explainCallFailure(error)));
 
+const layoutPort = layoutPortOf(REGISTRY);
+
 /** While someone is signed in: syncs after changes, on foreground, on reconnect and on a pull. */
 export function SyncProvider({ children }: PropsWithChildren) {
   const logbook = useLogbook();
   const account = useAccount();
+  const path = usePathname();
+
+  // What is in view should not go without a word.
+  const takeLayout = useEffectEvent((layout: SectionLayout) => {
+    const gone = switchedOffAt(REGISTRY, layoutPort.get(), layout, path);
+    layoutPort.set(layout);
+    if (gone) notify(t('sections.offElsewhere', { title: gone.title() }));
+  });
 
   useEffect(
     () => void adoptNewerRecords(logbook).catch(reportFailure),
@@ -31,7 +45,11 @@ export function SyncProvider({ children }: PropsWithChildren) {
 
   useEffect(() => {
     if (!account || !ownsOpenLogbook(account)) return;
-    const sync = startSync(logbook, account, layoutPortOf(REGISTRY), isInView);
+    const port = {
+      ...layoutPort,
+      set: (layout: SectionLayout) => takeLayout(layout)
+    };
+    const sync = startSync(logbook, account, port, isInView);
     const stopWatchingLayout = storedLayout.subscribe(sync.soon);
     const listeners = [
       // On leaving too, since a phone may suspend the app before a pending sync starts.

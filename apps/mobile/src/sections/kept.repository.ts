@@ -32,6 +32,14 @@ export const whereKept = (
 const whereEntry = (kept: KeptRecords) =>
   whereKept(kept, { ...kept.match, ...kept.entry?.match });
 
+/** How many records there are: entries, and all that goes with them. */
+export async function countKept(db: Db, records: KeptRecords[]) {
+  let count = 0;
+  for (const kept of records)
+    count += await db.$count(recordTables[kept.type], whereKept(kept));
+  return count;
+}
+
 /** How many entries there are, and the day of the last. It reads no content. */
 export async function summariseKept(db: Db, records: KeptRecords[]) {
   let count = 0;

@@ -1,13 +1,20 @@
 import type { SectionLayout } from '@logbook/core/settings';
 import * as z from 'zod';
-import { isVisible, visibleTabs } from './layout';
+import { isVisible, switchablesOf, visibleTabs } from './layout';
 import { remembered } from './remembered';
-import type { Registry, Section } from './section.types';
+import type { Part, Registry, Section } from './section.types';
 
 export const MORE_KEY = 'more';
 
 const lastPath = (section: Section) =>
   remembered(`${section.key}/place`, z.string().catch(`/${section.key}`));
+
+/** Where a section was left, if that was in a part and the section has been used without it since. */
+const parkedPath = (section: Section, part: Part) =>
+  remembered(
+    `${section.key}/parked/${part.key}`,
+    z.string().nullable().catch(null)
+  );
 
 export const partAt = (section: Section, route: string) =>
   section.parts.find(part => `${route}/`.startsWith(`${part.route}/`));
@@ -31,19 +38,45 @@ export function rememberPlace(
   path: string
 ) {
   const section = openSectionAt(registry, layout, path);
-  if (section) lastPath(section).set(path);
+  if (!section) return;
+  const before = lastPath(section).get();
+  const leftIn = partAt(section, before.slice(`/${section.key}/`.length));
+  for (const part of section.parts) {
+    if (isVisible(registry, layout, part.key))
+      parkedPath(section, part).clear();
+    else if (part === leftIn) parkedPath(section, part).set(before);
+  }
+  lastPath(section).set(path);
 }
 
-/** The screen on which a section was left, or else its first. */
+/** The screen on which a part that has come back was left, or else the section, or else its first. */
 export function placeOf(
   registry: Registry,
   layout: SectionLayout,
   section: Section
 ) {
-  const path = lastPath(section).get();
-  return openSectionAt(registry, layout, path) === section
-    ? path
-    : `/${section.key}`;
+  const parked = section.parts.flatMap(
+    part => parkedPath(section, part).get() ?? []
+  );
+  return (
+    [...parked, lastPath(section).get()].find(
+      path => openSectionAt(registry, layout, path) === section
+    ) ?? `/${section.key}`
+  );
+}
+
+/** The section that a path is in, or a part of it, if a change of layout hides it. */
+export function switchedOffAt(
+  registry: Registry,
+  before: SectionLayout,
+  after: SectionLayout,
+  path: string
+) {
+  const section = openSectionAt(registry, before, path);
+  return (section ? switchablesOf(section) : []).find(
+    ({ key }) =>
+      isVisible(registry, before, key) && !isVisible(registry, after, key)
+  );
 }
 
 /** Where the app opens: the first visible tab. */

@@ -76,6 +76,30 @@ test('the app opens where the first visible tab was left, or on More', () => {
   expect(homePlace(REGISTRY, layout())).toBe('/more');
 });
 
+test.each(
+  REGISTRY.flatMap(section =>
+    section.parts.map(part => [part.key, section, part])
+  )
+)(
+  '%s returns to its place once, though its section was used meanwhile',
+  (key, section, part) => {
+    const [first, inPart] = [
+      `/${section.key}`,
+      `/${section.key}/${part.route}`
+    ];
+    rememberPlace(REGISTRY, layout(), inPart);
+    set(key, false);
+    for (const path of [first, `${first}/other`]) {
+      rememberPlace(REGISTRY, layout(), path);
+      expect(placeOf(REGISTRY, layout(), section)).toBe(path);
+    }
+    set(key, true);
+    expect(placeOf(REGISTRY, layout(), section)).toBe(inPart);
+    rememberPlace(REGISTRY, layout(), first);
+    expect(placeOf(REGISTRY, layout(), section)).toBe(first);
+  }
+);
+
 test('a place in a hidden part waits for the part, and a gate is never a place', () => {
   const nutrition = REGISTRY.find(({ key }) => key === 'nutrition');
   rememberPlace(REGISTRY, layout(), '/nutrition/drinks');

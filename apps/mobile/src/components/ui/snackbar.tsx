@@ -21,7 +21,7 @@ export function Snackbar({ className }: { className: string }) {
       {notice && (
         <View
           pointerEvents="box-none"
-          className="min-h-12 w-full max-w-2xl flex-row items-center overflow-hidden rounded-md border border-outline bg-surface"
+          className="min-h-12 w-full max-w-[40rem] flex-row items-center overflow-hidden rounded-md border border-outline bg-surface"
         >
           <View className="w-1 self-stretch bg-action" />
           <View pointerEvents="none" className="flex-1 px-3 py-3">

@@ -1,9 +1,8 @@
 import { isRecordType, RECORD_TYPES } from '@logbook/core/records';
 import type { Version } from '@logbook/core/versions';
 import type { Db } from '@/db/connection.types';
-import { recordTables } from '@/db/schema/records.schema';
 import { groupBy, sumOf } from '@/lib/utils/list.utils';
-import { summariseKept, whereKept } from '@/sections/kept.repository';
+import { countKept, summariseKept } from '@/sections/kept.repository';
 import { hasFields, recordsOf } from '@/sections/layout';
 import type { Registry, Section } from '@/sections/section.types';
 import { countByType } from './holdings.repository';
@@ -43,9 +42,7 @@ export async function countSection(
   db: Db,
   section: Section
 ): Promise<SectionCount> {
-  let records = 0;
-  for (const kept of recordsOf(section))
-    records += await db.$count(recordTables[kept.type], whereKept(kept));
+  const records = await countKept(db, recordsOf(section));
   const { count } = await summariseKept(db, recordsOf(section));
   return { section, entries: count, records };
 }

@@ -3,7 +3,7 @@ import { useRead } from '@/db/use-logbook.hook';
 import { showDate } from '@/lib/format/date.format';
 import { useToday } from '@/lib/time/use-now.hook';
 import { dotted } from '@/lib/utils/list.utils';
-import { summariseKept } from '../kept.repository';
+import { countKept, summariseKept } from '../kept.repository';
 import { recordsOf } from '../layout';
 import type { Switchable } from '../section.types';
 
@@ -14,9 +14,16 @@ export function useKeptLine(item: Switchable, wording: 'entries' | 'kept') {
   const records = recordsOf(item);
   const kept = useRead(
     { key: ['kept', item.key], topics: records.map(({ type }) => type) },
-    db => summariseKept(db, records)
+    async db => {
+      const summary = await summariseKept(db, records);
+      // With no entry, there may still be a schedule, a baby or an unfinished workout.
+      const items = summary.count ? 0 : await countKept(db, records);
+      return { ...summary, items };
+    }
   );
   if (!kept) return '';
+  if (kept.items && wording === 'kept')
+    return t('sections.itemsKept', { count: kept.items });
 
   return dotted(
     t(`sections.${wording}`, { count: kept.count }),
