@@ -50,10 +50,11 @@ export async function exchange(
     if (scope && !ended.includes(name)) groups.push({ scope, changes });
     else refused.push(...refuseAll(changes));
   }
-  if (groups.length) {
-    refused.push(
-      ...(await upload(db, { userId, lostAt: epoch.lostAt, groups, positions }))
-    );
+  const stored = groups.length
+    ? await upload(db, { userId, lostAt: epoch.lostAt, groups, positions })
+    : undefined;
+  refused.push(...(stored?.refused ?? []));
+  if (stored?.hasNews) {
     const before = scopes;
     scopes = await reachableScopes(db, userId);
     // A scope that changed hands meanwhile is for the next request to report.

@@ -1,3 +1,4 @@
+import type { User } from '@logbook/core/accounts';
 import { idField } from '@logbook/core/fields';
 import type { Refusal } from '@logbook/core/sync';
 import { ACCOUNT_SCOPE } from '@logbook/core/versions';
@@ -7,7 +8,7 @@ import type { Database } from '../db/database';
 import { meanwhile } from '../db/meanwhile';
 import { endSharesOf, isMember } from '../shares/share.repository';
 import { refuseAll, type Change } from './change';
-import { mergeScope, type Writer } from './merge';
+import { mergeScope, type Row, type Writer } from './merge';
 import {
   deleteLogs,
   findStored,
@@ -19,12 +20,15 @@ import { addAuthors, lockScopes, type Scope } from './scope.repository';
 export interface Upload {
   userId: string;
   lostAt: Date | null;
-  groups: { scope: Scope; changes: Change[] }[];
+  groups: { scope: Scope & { authors: User[] }; changes: Change[] }[];
   /** The device's positions. One moves past the device's own writes if nothing else lies between. */
   positions: Map<string, number>;
 }
 
-/** Stores a page in one transaction, and returns what it refused. */
+/**
+ * Stores a page in one transaction. Returns what it refused, and whether the
+ * scopes now hold anything that the sender does not know.
+ */
 export async function upload(db: Database, request: Upload) {
   const { userId, groups, positions } = request;
   const writer = {
@@ -39,9 +43,10 @@ export async function upload(db: Database, request: Upload) {
       groups.map(({ scope }) => scope.id)
     );
     const refused: Refusal[] = [];
+    let hasNews = false;
 
     for (const {
-      scope: { id, name },
+      scope: { id, name, authors },
       changes
     } of groups) {
       const scope = locked.find(scope => scope.id === id);
@@ -51,15 +56,21 @@ export async function upload(db: Database, request: Upload) {
         (scope.ownerId !== userId && !(await isMember(tx, id, userId)))
       ) {
         refused.push(...refuseAll(changes));
+        hasNews = true;
         continue;
       }
       const outcome = await writeScope(tx, scope, changes, writer);
       refused.push(...outcome.refused);
-      if (outcome.isAsSent && (positions.get(name) ?? 0) === scope.counter) {
-        positions.set(name, scope.counter + outcome.rows.length);
-      }
+      const newcomers =
+        name === ACCOUNT_SCOPE ? [] : newAuthors(outcome.rows, authors);
+      if (newcomers.length) await addAuthors(tx, id, newcomers);
+
+      const isInStep =
+        outcome.isAsSent && (positions.get(name) ?? 0) === scope.counter;
+      if (isInStep) positions.set(name, scope.counter + outcome.rows.length);
+      hasNews ||= !isInStep || outcome.hasReissued || newcomers.length > 0;
     }
-    return refused;
+    return { refused, hasNews };
   });
 }
 
@@ -83,16 +94,17 @@ async function writeScope(
   if (rows.length) {
     await storeRows(tx, { ...scope, isLive }, rows, stored.size === 0);
   }
-  const authorIds = new Set(rows.flatMap(row => row.authorId ?? []));
-  if (authorIds.size && scope.name !== ACCOUNT_SCOPE) {
-    await addAuthors(tx, scope.id, [...authorIds]);
-  }
   if (repeat.length) await repeatRecords(tx, scope.id, repeat);
   if (deletedAt) {
     await deleteLogs(tx, scope, deletedAt);
     await endSharesOf(tx, scope.id);
   }
-  return outcome;
+  return { ...outcome, hasReissued: repeat.length > 0 || !!deletedAt };
+}
+
+function newAuthors(rows: Row[], known: User[]) {
+  const ids = new Set(rows.flatMap(row => row.authorId ?? []));
+  return [...ids].filter(id => !known.some(author => author.id === id));
 }
 
 async function describeLoss(db: Database, { lostAt, groups }: Upload) {
