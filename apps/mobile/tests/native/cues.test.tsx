@@ -20,12 +20,14 @@ jest.mock('expo-keep-awake', () => ({
 }));
 
 const backListeners = [];
-jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
-  backListeners.unshift(listener);
-  return {
-    remove: () => backListeners.splice(backListeners.indexOf(listener), 1)
-  };
-});
+jest
+  .spyOn(BackHandler, 'addEventListener')
+  .mockImplementation((_, listener) => {
+    backListeners.unshift(listener);
+    return {
+      remove: () => backListeners.splice(backListeners.indexOf(listener), 1)
+    };
+  });
 
 async function pressHardwareBack() {
   act(() => void backListeners.some(listener => listener()));
@@ -33,11 +35,17 @@ async function pressHardwareBack() {
 }
 
 const player = createAudioPlayer();
-const pass = seconds => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+const pass = seconds =>
+  act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 
 async function play(...steps) {
   const routine = { id: 'r', name: 'Core', sound: true, voice: true, steps };
-  act(() => startRun(routinePlayer, planRoutine(routine, id => id)));
+  act(() =>
+    startRun(
+      routinePlayer,
+      planRoutine(routine, id => id)
+    )
+  );
   await settle();
 }
 
@@ -65,7 +73,13 @@ test('cues mix with music and sound in silent mode, also if the first request fo
   expect(setAudioModeAsync.mock.invocationCallOrder[0]).toBeLessThan(
     player.play.mock.invocationCallOrder[0]
   );
-  expect(Speech.speak.mock.calls.map(([words]) => words)).toEqual(['Plank', '3', '2', '1', 'Finished']);
+  expect(Speech.speak.mock.calls.map(([words]) => words)).toEqual([
+    'Plank',
+    '3',
+    '2',
+    '1',
+    'Finished'
+  ]);
   expect(player.play).toHaveBeenCalledTimes(5);
 });
 

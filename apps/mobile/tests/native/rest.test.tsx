@@ -1,5 +1,10 @@
 import { beforeEach, describe, expect, test } from '@jest/globals';
-import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
+import {
+  act,
+  cleanupAsync,
+  fireEvent,
+  screen
+} from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { REGISTRY } from '@/providers/registry';
 import { moveTab, setSwitch } from '@/sections/switching';
@@ -97,15 +102,18 @@ describe('a tap on the notification', () => {
     }
   });
 
-  test.each([0, 3])('after a kill opens the workout, with Workouts as tab %i', async to => {
-    await cleanupAsync();
-    moveTab(REGISTRY, 0, to);
-    await launchByTap();
-    expect(app.getPathname()).toBe(workoutPath);
-    expect(screen.getByRole('checkbox', { checked: true })).toBeVisible();
-    await press('button', 'Back');
-    expect(app.getPathname()).toBe('/workouts');
-  });
+  test.each([0, 3])(
+    'after a kill opens the workout, with Workouts as tab %i',
+    async to => {
+      await cleanupAsync();
+      moveTab(REGISTRY, 0, to);
+      await launchByTap();
+      expect(app.getPathname()).toBe(workoutPath);
+      expect(screen.getByRole('checkbox', { checked: true })).toBeVisible();
+      await press('button', 'Back');
+      expect(app.getPathname()).toBe('/workouts');
+    }
+  );
 
   test('offers to switch on a hidden Workouts, and continues', async () => {
     await cleanupAsync();

@@ -42,7 +42,7 @@ export const scheduleRestEnd = (endsAt: number, sound: boolean, path: string) =>
         title: t('workouts.rest.over'),
         body: t('workouts.rest.next'),
         sound,
- data: { path }
+        data: { path }
       },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,

@@ -59,7 +59,8 @@ function RunScreen({ player }: { player: Player }) {
   }
 
   // A step in reps may wait for days, so it keeps the screen on only while in view.
-  const waitsInView = isFocused && face.status === 'running' && phase.seconds === null;
+  const waitsInView =
+    isFocused && face.status === 'running' && phase.seconds === null;
 
   return (
     <Screen

@@ -1,10 +1,7 @@
 import { useEffect } from 'react';
 import { CueDriver } from '@/features/clocks/components/cue-driver';
 import { useStored } from '@/lib/storage/stored-value';
-import {
-  cancelRestEnd,
-  scheduleRestEnd
-} from '../rest-notification';
+import { cancelRestEnd, scheduleRestEnd } from '../rest-notification';
 import { REST_SECONDS, restClock, restSound } from '../rest.clock';
 import { sessionPath } from '../workout.utils';
 
@@ -20,9 +17,10 @@ export function RestDriver() {
 
   useEffect(() => {
     if (!sessionId || endsAt === null) return;
- if (endsAt > Date.now()) scheduleRestEnd(endsAt, sound, sessionPath(sessionId));
- return cancelRestEnd;
- }, [sessionId, endsAt, sound]);
+    if (endsAt > Date.now())
+      scheduleRestEnd(endsAt, sound, sessionPath(sessionId));
+    return cancelRestEnd;
+  }, [sessionId, endsAt, sound]);
 
   return (
     <CueDriver clock={restClock} scriptOf={() => ({ sound, voice: false })} />

@@ -34,8 +34,7 @@ export const useOverview = (today: string) =>
     db => readOverview(db, today)
   );
 
-export const openSession = (id: string) =>
-  router.navigate(sessionPath(id));
+export const openSession = (id: string) => router.navigate(sessionPath(id));
 
 export function useStartWorkout() {
   const { write } = useLogbook();
