@@ -168,3 +168,23 @@ for (const hidden of ['Routines', 'Interval timers']) {
     await expectRun(app, 'Round 2/3 · Paused', 'Work', '0:15');
   });
 }
+
+test('the longest countdown fills most of a phone or a tablet, on one line', async ({
+  app,
+  page
+}) => {
+  await page.clock.install({ time: START });
+  await app.start('/routines/timers');
+  await addTimer(app, { Preparation: '0', Work: '3600' });
+  await freeze(app);
+  await app.press('Play Sprints');
+  await expectRun(app, 'Round 1/3', 'Work', '1:00:00');
+
+  for (const width of [320, 640, 768]) {
+    await page.setViewportSize({ width, height: width * 1.5 });
+    const box = await page.getByRole('timer').boundingBox();
+    expect(box.width).toBeGreaterThan(width / 2);
+    expect(box.width).toBeGreaterThan(box.height * 2.5);
+    expect(box.x).toBeGreaterThanOrEqual(16);
+  }
+});

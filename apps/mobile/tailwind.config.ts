@@ -28,7 +28,8 @@ export default {
       lg: ['19px', '25px'],
       xl: ['24px', '30px'],
       '2xl': ['28px', '34px'],
-      '7xl': ['72px', '80px']
+      '7xl': ['72px', '80px'],
+      '9xl': ['136px', '150px']
     },
     borderRadius: {
       none: '0',

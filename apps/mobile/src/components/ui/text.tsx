@@ -6,7 +6,7 @@ import { classes } from '@/lib/utils/classes.utils';
 const lettering = cva('', {
   variants: {
     variant: {
-      readout: 'font-semibold text-7xl',
+      readout: 'font-semibold text-7xl sm:text-9xl',
       hero: 'font-bold text-2xl',
       heading: 'font-semibold text-xl',
       title: 'font-semibold text-lg',
